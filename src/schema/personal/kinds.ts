@@ -1,0 +1,14 @@
+import * as collection from './collection';
+import * as lookup from './lookup';
+import type { RecordKind } from './record-kind';
+import * as settings from './settings';
+
+/** Every kind that the app stores. A backup is checked against these. */
+export const RECORD_KINDS: RecordKind<unknown>[] = [
+  collection.caughtCreatureRecords,
+  collection.caughtFormRecords,
+  lookup.growthPreference,
+  lookup.recentSearchesPreference,
+  settings.dayResetPreference,
+  settings.themePreference,
+];
