@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 // A fixed seed keeps runs repeatable; PROPERTY_SEED explores other cases.
 fc.configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 20270106) });
