@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta http-equiv="Content-Security-Policy" content="%CONTENT_SECURITY_POLICY%" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="referrer" content="no-referrer" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#EEF0FA" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#0E1028" />
+    <meta name="bundle-bytes" content="%BUNDLE_BYTES%" />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/app.webmanifest" />
+    <link rel="icon" href="/icons/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <script src="/register-sw.js" async></script>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #eef0fa;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0e1028;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Creature Reference needs JavaScript. Turn it on for this site and reload.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
