@@ -1,0 +1,78 @@
+import { randomUUID } from 'expo-crypto';
+import { useAtomValue } from 'jotai';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { openPackAtom } from '@/data/content/open-pack';
+import type { Preference, RecordKind } from '@/schema/personal/record-kind';
+import { APP_SCOPE } from '@/schema/personal/tables';
+import { usePersonalStore } from './open-personal';
+import type { Collection } from './record-changes';
+
+/**
+ * Each change shows at once and resolves to whether it was saved. The shell tells the player of a failure, so a
+ * caller awaits only to report success.
+ */
+export interface RecordWriter<Value> {
+  put: (id: string, value: Value) => Promise<boolean>;
+  putAll: (records: Iterable<readonly [id: string, value: Value]>) => Promise<boolean>;
+  /**
+   * Prefer this to `put` for an edit: it builds on what another tab wrote. `next` must be pure, as it runs once on
+   * the value in memory and once on the stored one. Undefined stands for no record.
+   */
+  update: (id: string, next: (current: Value | undefined) => Value | undefined) => Promise<boolean>;
+  remove: (ids: readonly string[]) => Promise<boolean>;
+}
+
+const PREFERENCE_ID = '';
+
+export const newRecordId: () => string = randomUUID;
+
+function useCollection({ name, scope }: RecordKind<unknown>): Collection {
+  const installedId = useAtomValue(openPackAtom)?.catalog.pack.id;
+  const packId = scope === 'app' ? APP_SCOPE : installedId;
+  if (packId === undefined) throw new Error('No game data is installed.');
+  return useMemo(() => ({ packId, kind: name }), [packId, name]);
+}
+
+/** By id, in no set order: sort by a field of the record. */
+export function useRecords<Value>(kind: RecordKind<Value>): ReadonlyMap<string, Value> {
+  const store = usePersonalStore();
+  const collection = useCollection(kind);
+  return useSyncExternalStore(store.subscribe, () => store.read(collection)) as ReadonlyMap<string, Value>;
+}
+
+export function useRecordWriter<Value>(kind: RecordKind<Value>): RecordWriter<Value> {
+  const store = usePersonalStore();
+  const collection = useCollection(kind);
+  return useMemo(() => {
+    const write = (
+      ids: readonly string[],
+      next: (current: Value | undefined, id: string) => Value | undefined,
+    ): Promise<boolean> =>
+      store.write({ ...collection, ids, next: (current, id) => next(current as Value | undefined, id) });
+    return {
+      put: (id, value) => write([id], () => value),
+      putAll: (records) => {
+        const values = new Map(records);
+        return write([...values.keys()], (_, id) => values.get(id));
+      },
+      update: (id, next) => write([id], next),
+      remove: (ids) => write(ids, () => undefined),
+    };
+  }, [store, collection]);
+}
+
+export type SetPreference<Value> = (next: Value | ((current: Value) => Value)) => void;
+
+/** Like `useState`, but saved. A function must be pure. */
+export function usePreference<Value>(preference: Preference<Value>): [Value, SetPreference<Value>] {
+  const stored = useRecords(preference).get(PREFERENCE_ID);
+  const writer = useRecordWriter(preference);
+  const set = useCallback<SetPreference<Value>>(
+    (next) =>
+      void writer.update(PREFERENCE_ID, (current = preference.fallback) =>
+        next instanceof Function ? next(current) : next,
+      ),
+    [writer, preference],
+  );
+  return [stored === undefined ? preference.fallback : stored, set];
+}

@@ -1,0 +1,3 @@
+// Styles must be configured before any route creates a style sheet.
+import './ui/configure-styles';
+import 'expo-router/entry';

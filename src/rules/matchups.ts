@@ -1,0 +1,10 @@
+import type { MatchupChart } from '@/schema/catalog';
+
+/** Products such as 1.6 × 0.625 must compare as the decimals that a player would work out. */
+const PRECISION = 1e9;
+
+/** What an attack of one element does to a defender. Against two elements the multipliers multiply. */
+export function multiplierAgainst(chart: MatchupChart, attacker: string, defenders: readonly string[]): number {
+  const product = defenders.reduce((total, defender) => total * (chart[attacker]?.[defender] ?? 1), 1);
+  return Math.round(product * PRECISION) / PRECISION;
+}

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native-unistyles';
+import { type Theme, themes } from './theme';
+
+declare module 'react-native-unistyles' {
+  export interface UnistylesThemes {
+    light: Theme;
+    dark: Theme;
+  }
+}
+
+StyleSheet.configure({ themes, settings: { adaptiveThemes: true } });

@@ -1,0 +1,27 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useOpenPack } from '@/data/content/use-catalog';
+import { usePackImageUri } from '@/platform/pack-image';
+
+interface PackImageProps {
+  path: string;
+  size: number;
+  /** Paints a one-colour glyph in this colour. */
+  tintColor?: string;
+}
+
+/** A square picture from the installed pack. Decoration only: put its name beside it. */
+export function PackImage({ path, size, tintColor }: PackImageProps): ReactNode {
+  const uri = usePackImageUri(useOpenPack().folder, path);
+  return (
+    <Image
+      source={uri === null ? null : { uri }}
+      recyclingKey={path}
+      contentFit="contain"
+      cachePolicy="memory"
+      tintColor={tintColor}
+      accessibilityLabel=""
+      style={{ width: size, height: size }}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { type GestureResponderEvent, Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { claimLinkPress } from '@/platform/link-press';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** Makes it a link: a real one on the web. `onPress` still runs first. */
+  href?: string;
+  /** How to follow `href`; by default it is pushed, so Back returns here. */
+  follow?: (href: string) => void;
+  onPress?: () => void;
+  style?: ViewProps['style'];
+  children?: ReactNode;
+}
+
+/** The base of everything that can be pressed: it has a role and shows the press. */
+export function Touchable({ href, follow, onPress, style, disabled, ...props }: TouchableProps): ReactNode {
+  const press = (event: GestureResponderEvent): void => {
+    onPress?.();
+    if (href !== undefined && claimLinkPress(event)) (follow ?? router.push)(href);
+  };
+  return (
+    <Pressable
+      role={href === undefined ? 'button' : 'link'}
+      {...props}
+      {...(href !== undefined && { href })}
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled === true && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});
