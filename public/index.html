@@ -13,6 +13,7 @@
     <link rel="manifest" href="/app.webmanifest" />
     <link rel="icon" href="/icons/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <script src="/start-storage.js" defer></script>
     <script src="/register-sw.js" async></script>
     <style>
       html,

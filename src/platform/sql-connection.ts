@@ -1,4 +1,4 @@
-import { Kysely } from 'kysely';
+import { Kysely, type QueryResult } from 'kysely';
 import { GenericSqliteDialect } from 'kysely-generic-sqlite';
 
 export type SqlValue = string | number | null | Uint8Array;
@@ -14,17 +14,32 @@ export interface SqlConnection {
   close(): Promise<void>;
 }
 
-export function dialectFor(connection: SqlConnection): GenericSqliteDialect {
-  return new GenericSqliteDialect(() => ({
-    db: connection,
-    close: () => connection.close(),
-    query: async (_isSelect, sql, parameters) => {
-      const { rows, changes } = await connection.query(sql, parameters as SqlValue[]);
-      return { rows, numAffectedRows: BigInt(changes) };
-    },
-  }));
-}
-
 export function kyselyFor<Tables>(connection: SqlConnection): Kysely<Tables> {
-  return new Kysely<Tables>({ dialect: dialectFor(connection) });
+  let running: Promise<unknown> = Promise.resolve();
+  let isClosed = false;
+
+  async function query(
+    _isSelect: boolean,
+    sql: string,
+    parameters: readonly SqlValue[],
+  ): Promise<QueryResult<unknown>> {
+    if (isClosed) throw new Error('The database is closed.');
+    const result = connection.query(sql, [...parameters]);
+    running = result;
+    const { rows, changes } = await result.catch((error: unknown) => {
+      // On a full disk SQLite rolls back by itself. Kysely's own rollback then fails, which would hide the cause.
+      if (sql === 'rollback') return { rows: [], changes: 0 };
+      throw error;
+    });
+    return { rows, numAffectedRows: BigInt(changes) };
+  }
+
+  // Native SQLite crashes when it is closed under a query. Kysely sends one query at a time.
+  async function close(): Promise<void> {
+    isClosed = true;
+    await Promise.allSettled([running]);
+    await connection.close();
+  }
+
+  return new Kysely<Tables>({ dialect: new GenericSqliteDialect(() => ({ db: connection, query, close })) });
 }

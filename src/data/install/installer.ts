@@ -1,0 +1,128 @@
+import { noop } from 'es-toolkit/function';
+import { atom, getDefaultStore } from 'jotai';
+import type { OpenPack } from '@/data/content/open-pack';
+import { contentOrigin } from '@/platform/content-origin';
+import { files } from '@/platform/files';
+import { withInstallLock } from '@/platform/lock';
+import type { PickedFile } from '@/platform/pick-file';
+import type { PackInfo } from '@/schema/catalog';
+import type { Manifest } from '@/schema/manifest';
+import type { BundleSource } from './bundle-source';
+import { fixtureSource } from './fixture-source';
+import { httpSource } from './http-source';
+import { InstallError, installError, reasonOf } from './install-error';
+import { removeStrays } from './install-folders';
+import { activate, catchUp, currentPack } from './installed-pack';
+import { stageDownload, stageFile, type Progress } from './stage';
+
+export type InstallStatus =
+  | { state: 'idle' | 'starting' | 'upToDate' }
+  | { state: 'available' | 'installed'; manifest: Manifest }
+  | { state: 'working'; progress: Progress }
+  | { state: 'failed'; error: InstallError; retry: () => Promise<void> };
+
+/** Asked before one pack gives way to another with a different id. */
+export type ConfirmSwitch = (from: PackInfo, to: PackInfo) => Promise<boolean>;
+
+export const installStatusAtom = atom<InstallStatus>({ state: 'idle' });
+
+export const isBusy = ({ state }: InstallStatus): boolean => state === 'starting' || state === 'working';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+const setStatus = (status: InstallStatus): void => getDefaultStore().set(installStatusAtom, status);
+
+function source(): BundleSource {
+  const origin = contentOrigin();
+  return 'fixture' in origin ? fixtureSource(origin.fixture) : httpSource(origin.manifestUrl);
+}
+
+/** A fast link delivers hundreds of pieces a second, far more than are worth drawing. */
+function progressReporter(): (progress: Progress) => void {
+  let last = { step: '', time: 0 };
+  return (progress) => {
+    const time = performance.now();
+    if (progress.step === last.step && time - last.time < PROGRESS_INTERVAL_MS) return;
+    last = { step: progress.step, time };
+    setStatus({ state: 'working', progress });
+  };
+}
+
+let running: Promise<void> | null = null;
+
+/** Runs one job at a time: asking again meanwhile joins the one that runs. The outcome goes to the status atom. */
+function run(job: () => Promise<InstallStatus>): Promise<void> {
+  function failed(cause: unknown): InstallStatus {
+    const error = cause instanceof InstallError ? cause : installError('storage', reasonOf(cause));
+    return { state: 'failed', error, retry: () => run(job) };
+  }
+
+  async function tidyJob(): Promise<InstallStatus> {
+    try {
+      // Another tab may have installed something while this one waited for the lock.
+      await catchUp();
+      return await job();
+    } finally {
+      await removeStrays().catch(noop);
+    }
+  }
+
+  if (running) return running;
+  setStatus({ state: 'starting' });
+  running = withInstallLock(tidyJob)
+    .catch(failed)
+    .then((outcome) => {
+      running = null;
+      setStatus(outcome);
+    });
+  return running;
+}
+
+async function switchTo(staged: OpenPack, confirm?: ConfirmSwitch): Promise<InstallStatus> {
+  const [from, to] = [currentPack()?.catalog.pack, staged.catalog.pack];
+  try {
+    if (from && from.id !== to.id && !(await confirm?.(from, to))) return { state: 'idle' };
+    await activate(staged);
+    files.askToKeep();
+    return from ? { state: 'installed', manifest: staged.manifest } : { state: 'idle' };
+  } finally {
+    if (currentPack() !== staged) {
+      await staged.database.destroy();
+      await files.remove(staged.folder);
+    }
+  }
+}
+
+async function downloadLatest(confirm?: ConfirmSwitch): Promise<InstallStatus> {
+  const from = source();
+  return switchTo(await stageDownload(from, await from.fetchManifest(), progressReporter()), confirm);
+}
+
+/** The first load. Does nothing when a pack turns out to be installed. */
+export function installIfMissing(): Promise<void> {
+  return run(async () => (currentPack() ? { state: 'idle' } : downloadLatest()));
+}
+
+/** Fetches only the manifest. */
+export function checkForUpdate(): Promise<void> {
+  return run(async () => {
+    const manifest = await source().fetchManifest();
+    return manifest.checksum === currentPack()?.manifest.checksum
+      ? { state: 'upToDate' }
+      : { state: 'available', manifest };
+  });
+}
+
+/** Installs what the source has now: an update, or the same bundle afresh. */
+export function installLatest(confirm: ConfirmSwitch): Promise<void> {
+  return run(() => downloadLatest(confirm));
+}
+
+export function installFromFile(file: PickedFile, confirm?: ConfirmSwitch): Promise<void> {
+  return run(async () => switchTo(await stageFile(file, progressReporter()), confirm));
+}
+
+/** Forgets the outcome of the last job, so that a screen does not open on old news. */
+export function dismissOutcome(): void {
+  if (!running) setStatus({ state: 'idle' });
+}

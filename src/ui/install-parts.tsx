@@ -1,0 +1,95 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { formatBytes } from '@/data/install/format-bytes';
+import { installFromFile, type ConfirmSwitch } from '@/data/install/installer';
+import type { Progress } from '@/data/install/stage';
+import { pickFile } from '@/platform/pick-file';
+import { Notice } from './badge';
+import { Button } from './button';
+import { askToConfirm } from './dialogs';
+import { Column, Row } from './layout';
+import { ProgressBar } from './progress-bar';
+import { Text } from './text';
+
+const STEP_NAMES: Record<Progress['step'], string> = {
+  downloading: 'Downloading',
+  copying: 'Copying',
+  verifying: 'Verifying',
+  unpacking: 'Unpacking',
+};
+
+const PACK_FILE = {
+  extension: '.zip',
+  // File managers and chat apps disagree on what a zip is called.
+  mimeTypes: ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'],
+};
+
+export const percentOf = ({ bytes, totalBytes }: Progress): number =>
+  Math.floor((bytes / Math.max(totalBytes, 1)) * 100);
+
+export function InstallProgress({ progress }: { progress: Progress }): ReactNode {
+  const { step, label, bytes, totalBytes } = progress;
+  return (
+    <Column gap="sm">
+      <Text variant="name" aria-live="polite">
+        {`${STEP_NAMES[step]} ${label}`}
+      </Text>
+      <ProgressBar label="Game data" value={bytes} max={totalBytes} />
+      <Row wrap spread>
+        <Text tone="muted">{`${formatBytes(bytes)} of ${formatBytes(totalBytes)}`}</Text>
+        <Text variant="name" tone="accentText">{`${percentOf(progress)}%`}</Text>
+      </Row>
+    </Column>
+  );
+}
+
+/** `quiet` is for having no connection, which is nobody's fault. */
+export function InstallFailure({
+  message,
+  quiet,
+  retry,
+}: {
+  message: string;
+  quiet: boolean;
+  retry: () => void;
+}): ReactNode {
+  return (
+    <Column>
+      <Notice kind={quiet ? 'neutral' : 'danger'} icon={quiet ? WifiOff : TriangleAlert} label={message} />
+      <Button label="Retry" kind="primary" icon={RotateCw} onPress={retry} />
+    </Column>
+  );
+}
+
+export const confirmPackSwitch: ConfirmSwitch = (from, to) =>
+  askToConfirm({
+    title: `Switch to ${to.name}?`,
+    message: `This is a different pack, so it replaces ${from.name}. What you saved for ${from.name} is kept, and comes back when you install that pack again.`,
+    confirmLabel: 'Switch pack',
+  });
+
+async function pickAndInstall(): Promise<void> {
+  const file = await pickFile(PACK_FILE);
+  if (file) await installFromFile(file, confirmPackSwitch);
+}
+
+export function InstallFromFileButton({
+  kind,
+  disabled,
+}: {
+  kind: 'secondary' | 'quiet';
+  disabled?: boolean;
+}): ReactNode {
+  return (
+    <Button
+      label="Install a pack from a file"
+      icon={FolderOpen}
+      kind={kind}
+      disabled={disabled}
+      onPress={() => void pickAndInstall()}
+    />
+  );
+}
