@@ -1,0 +1,127 @@
+import { readdir, readFile, stat } from 'node:fs/promises';
+import { join, parse } from 'node:path';
+import { BUILT_IN_CATEGORIES } from '@/schema/entry-key';
+import { formatBytes, LIMITS } from '../limits';
+import { formatPlace, messageOf, quote, type Place, type ProblemLog } from '../problems';
+import { decodeText } from './decode-text';
+import { parseDelimited, type Grid } from './grid';
+import type { PackSettings } from './pack-json';
+import { compareText, didYouMean, looseKey, nearest } from './spelling';
+import { ENTRY_TABLE, TABLE_NAMES, TABLES, type TableName } from './tables';
+import { parseWorkbook } from './workbook';
+
+/** A table that is there but could not be read has no grid. */
+export interface FoundTables {
+  builtIn: Map<TableName, Grid | undefined>;
+  categories: Map<string, Grid | undefined>;
+  /** An unreadable workbook may hold any table. */
+  hasUnreadableWorkbook: boolean;
+}
+
+type Target = { table: TableName } | { category: string };
+
+const ENTRIES_FOLDER = 'entries';
+const DELIMITED = ['.csv', '.tsv', '.txt'];
+const UNSUPPORTED = ['.xls', '.xlsm', '.ods', '.numbers'];
+
+export async function findTables(
+  folder: string,
+  settings: PackSettings | undefined,
+  log: ProblemLog,
+): Promise<FoundTables> {
+  const found: FoundTables = { builtIn: new Map(), categories: new Map(), hasUnreadableWorkbook: false };
+  const places = new Map<string, Place>();
+  const declared = settings?.categories.map((category) => category.id) ?? [];
+
+  function targetOf(name: string, isInEntries: boolean): Target | undefined {
+    const table = TABLE_NAMES.find((candidate) => looseKey(candidate) === looseKey(name));
+    const prefixed = /^entries[\s._-]+(.+)/i.exec(name)?.[1];
+    if (table && !isInEntries) return { table };
+    const category = declared.find((id) => looseKey(id) === looseKey(prefixed ?? name));
+    if (category) return { category };
+    return isInEntries || prefixed ? { category: categoryId(prefixed ?? name) } : undefined;
+  }
+
+  function add(target: Target, place: Place, grid: Grid | undefined): void {
+    const key = 'table' in target ? target.table : `${ENTRIES_FOLDER}/${looseKey(target.category)}`;
+    const earlier = places.get(key);
+    if (earlier) return log.error(place, `This table is also in ${formatPlace(earlier)}. Keep one of the two.`);
+    places.set(key, place);
+    if ('table' in target) found.builtIn.set(target.table, grid);
+    else if (isUsableCategory(target.category, place, log)) found.categories.set(target.category, grid);
+  }
+
+  function skip(name: string, place: Place): void {
+    const hint = didYouMean(nearest(name, TABLE_NAMES)) || ' A category of your own belongs in the entries folder.';
+    log.warn(place, `${quote(name)} is not a table of the format, so it is ignored.${hint}`);
+  }
+
+  for (const file of await listFiles(folder)) {
+    const { dir, name, ext } = parse(file);
+    const extension = ext.toLowerCase();
+    const isInEntries = dir !== '';
+    const target = targetOf(name, isInEntries);
+    if (extension === '.xlsx') {
+      const bytes = await readTableFile(folder, file, log);
+      const grids = bytes && (await parseWorkbook(bytes, file, log));
+      found.hasUnreadableWorkbook ||= !grids;
+      const sheets = (grids ?? []).filter((grid) => !grid.place.sheet?.startsWith('_'));
+      for (const grid of sheets) {
+        const sheet = grid.place.sheet ?? '';
+        const sheetTarget = (sheets.length === 1 ? target : undefined) ?? targetOf(sheet, isInEntries);
+        if (sheetTarget) add(sheetTarget, grid.place, grid);
+        else skip(sheet, grid.place);
+      }
+    } else if (DELIMITED.includes(extension) && target && !(extension === '.txt' && isInEntries)) {
+      const bytes = await readTableFile(folder, file, log);
+      const text = bytes && decodeText(bytes, settings?.encoding, { file }, log);
+      const format = 'table' in target ? TABLES[target.table] : ENTRY_TABLE;
+      add(target, { file }, text === undefined ? undefined : parseDelimited(text, format, { file }, log));
+    } else if (DELIMITED.includes(extension) && extension !== '.txt') {
+      skip(name, { file });
+    } else if (UNSUPPORTED.includes(extension)) {
+      log.warn({ file }, `${extension} files are not read. Save it as .xlsx or CSV.`);
+    }
+  }
+  return found;
+}
+
+/** The files of the pack folder and of its entries folder, without hidden files, lock files and `_drafts`. */
+async function listFiles(folder: string): Promise<string[]> {
+  const visible = async (path: string): Promise<string[]> =>
+    (await readdir(path)).filter((name) => !/^[._~]/.test(name)).sort(compareText);
+  const names = await visible(folder);
+  const entriesFolder = names.find((name) => name.toLowerCase() === ENTRIES_FOLDER);
+  if (!entriesFolder) return names;
+  const entries = await visible(join(folder, entriesFolder));
+  return [...names, ...entries.map((name) => `${entriesFolder}/${name}`)];
+}
+
+async function readTableFile(folder: string, file: string, log: ProblemLog): Promise<Buffer | undefined> {
+  try {
+    const details = await stat(join(folder, file));
+    if (!details.isFile()) return log.error({ file }, 'This is not a file.');
+    if (details.size <= LIMITS.tableBytes) return await readFile(join(folder, file));
+    return log.error(
+      { file },
+      `It is ${formatBytes(details.size)}, over the limit of ${formatBytes(LIMITS.tableBytes)}.`,
+    );
+  } catch (error) {
+    return log.error({ file }, `It cannot be read: ${messageOf(error)}`);
+  }
+}
+
+function categoryId(name: string): string {
+  return name.normalize('NFC').trim().toLowerCase().replace(/\s+/g, '-');
+}
+
+function isUsableCategory(category: string, place: Place, log: ProblemLog): boolean {
+  if (BUILT_IN_CATEGORIES.some((builtIn) => builtIn === looseKey(category))) {
+    log.error(place, `${quote(category)} is a built-in table. Move it out of the entries folder, or rename it.`);
+  } else if (/[:|]/.test(category)) {
+    log.error(place, `${quote(category)} cannot name a category: it holds a ":" or a "|".`);
+  } else {
+    return true;
+  }
+  return false;
+}
