@@ -2,6 +2,8 @@ import { Command } from 'commander';
 import { buildPack } from '../compiler/build-pack';
 import { checkPack } from '../compiler/check-pack';
 import { formatProblem, messageOf } from '../compiler/problems';
+import { serveCommand } from './serve';
+import { siteCommand } from './site';
 
 const program = new Command('creature-reference');
 
@@ -19,6 +21,8 @@ program
     for (const problem of problems) console.error(formatProblem(problem));
     console.log(bundlePath);
   });
+
+program.addCommand(serveCommand).addCommand(siteCommand);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(messageOf(error));

@@ -8,9 +8,9 @@ import { ROOT } from '../workspace/folders';
 
 const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
 const read = (pattern: string) => readFileSync(join(project, globSync(pattern, { cwd: project })[0]!), 'utf8');
-const readManifest = async (file: string) => (await XML.readXMLAsync({ path: file })) as any;
+const readManifest = AndroidConfig.Manifest.readAndroidManifestAsync;
 const appManifest = () => readManifest(join(project, 'android/app/src/main/AndroidManifest.xml'));
-const permissionsOf = ({ manifest }: any) =>
+const permissionsOf = ({ manifest }) =>
   [...(manifest['uses-permission'] ?? []), ...(manifest['uses-permission-sdk-23'] ?? [])].map(({ $ }) => $);
 
 beforeAll(async () => {
@@ -47,7 +47,7 @@ test('Android neither backs the data up nor copies it to a new phone', async () 
   expect(application['android:allowBackup']).toBe('false');
 
   const rules = read(`android/app/src/main/res/${application['android:dataExtractionRules']!.slice(1)}.xml`);
-  const { 'data-extraction-rules': sections } = (await XML.parseXMLAsync(rules)) as any;
+  const { 'data-extraction-rules': sections } = await XML.parseXMLAsync(rules);
   for (const section of ['cloud-backup', 'device-transfer']) {
     expect(sections[section][0].exclude).toContainEqual({ $: { domain: 'file', path: '.' } });
   }

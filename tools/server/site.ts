@@ -10,7 +10,13 @@ export interface Site {
 }
 
 export async function readManifest(pack: string): Promise<Manifest> {
-  return manifestSchema.parse(JSON.parse(await readFile(join(pack, MANIFEST_FILE), 'utf8')));
+  const file = join(pack, MANIFEST_FILE);
+  const text = await readFile(file, 'utf8');
+  try {
+    return manifestSchema.parse(JSON.parse(text));
+  } catch (cause) {
+    throw new Error(`${file} is not a pack's manifest. Build the pack again.`, { cause });
+  }
 }
 
 /** The app's page, with the pack's size written in for the "about N MB" of a first launch without network. */

@@ -1,0 +1,3 @@
+import { buildTargets } from './targets';
+
+void buildTargets(process.argv.slice(2));
