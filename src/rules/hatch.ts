@@ -1,5 +1,7 @@
-import { sumBy } from 'es-toolkit/math';
+import { clamp, sumBy } from 'es-toolkit/math';
+import type { HatchTracker } from '@/schema/personal/planners';
 import type { Egg } from '@/schema/planners';
+import { type GameDay, hasReset } from './game-day';
 
 export interface HatchChance {
   creatureId: string;
@@ -17,4 +19,20 @@ export function hatchOdds({ hatches }: Pick<Egg, 'hatches'>): HatchChance[] {
   return [...weights]
     .map(([creatureId, weight]) => ({ creatureId, chance: weight / total }))
     .sort((a, b) => b.chance - a.chance);
+}
+
+/** The tracker as it stands today. It keeps its identity unless the day has reset. */
+export function rollOver(tracker: HatchTracker, today: GameDay): HatchTracker {
+  return hasReset(tracker.day, today) ? { ...tracker, pats: 0, day: today } : tracker;
+}
+
+/** `limit` is null when the pack does not know it. An update may lower it below what was already given. */
+export function patsToday(tracker: HatchTracker, today: GameDay, limit: number | null): number {
+  return Math.min(rollOver(tracker, today).pats, limit ?? Infinity);
+}
+
+/** Gives pats, or with a negative count takes them back, within the day's limit. */
+export function addPats(tracker: HatchTracker, count: number, today: GameDay, limit: number | null): HatchTracker {
+  const pats = clamp(patsToday(tracker, today, limit) + count, 0, limit ?? Infinity);
+  return { ...rollOver(tracker, today), pats };
 }

@@ -1,5 +1,6 @@
 import * as collection from './collection';
 import * as lookup from './lookup';
+import * as planners from './planners';
 import type { RecordKind } from './record-kind';
 import * as settings from './settings';
 
@@ -9,6 +10,12 @@ export const RECORD_KINDS: RecordKind<unknown>[] = [
   collection.caughtFormRecords,
   lookup.growthPreference,
   lookup.recentSearchesPreference,
+  planners.hatchTrackerRecords,
+  planners.talentPlanRecords,
+  planners.unlockedTalentRecords,
+  planners.openTalentPlanPreference,
+  planners.neededItemRecords,
+  planners.ownedItemRecords,
   settings.dayResetPreference,
   settings.themePreference,
 ];
