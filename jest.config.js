@@ -1,0 +1,62 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  'gifted-charts-core',
+  'jotai',
+  'kdbush',
+  'kysely',
+  'lucide-react-native',
+];
+
+/** Only the date is fake. It runs by itself, and `jest.setSystemTime` moves it. */
+const fakeTimers = {
+  enableGlobally: true,
+  advanceTimers: 1,
+  doNotFake: [
+    'setTimeout',
+    'clearTimeout',
+    'setInterval',
+    'clearInterval',
+    'setImmediate',
+    'clearImmediate',
+    'requestAnimationFrame',
+    'cancelAnimationFrame',
+    'requestIdleCallback',
+    'cancelIdleCallback',
+    'nextTick',
+    'queueMicrotask',
+    'hrtime',
+    'performance',
+  ],
+};
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['**/*.phone.test.ts?(x)'],
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: ['<rootDir>/test/native/replace-native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/around-each-test.ts'],
+    fakeTimers,
+  };
+}
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/test/native/build-fixture.js',
+  // Generous, since the first test of a run waits for Babel.
+  testTimeout: 180_000,
+};
