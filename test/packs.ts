@@ -33,6 +33,9 @@ export function buildPack(source: PackSource, folder = scratchFolder()): string 
     writeFileSync(join(sourceFolder, name), content);
   }
   const built = join(folder, 'built');
-  execFileSync(process.execPath, ['--import', 'tsx', 'tools/cli/main.ts', 'build', sourceFolder, '--out', built], { cwd: ROOT, stdio: 'pipe' });
+  execFileSync(process.execPath, ['--import', 'tsx', 'tools/cli/main.ts', 'build', sourceFolder, '--out', built], {
+    cwd: ROOT,
+    stdio: 'pipe',
+  });
   return built;
 }

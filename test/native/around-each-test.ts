@@ -1,6 +1,5 @@
 import { configure } from '@testing-library/react-native';
 import '@/ui/configure-styles';
-import '../seed-properties';
 import { discardPhone } from './phone';
 
 // Long enough that a busy machine makes a run slow and not red.

@@ -1,5 +1,9 @@
 const { execFileSync } = require('node:child_process');
+const { rmSync } = require('node:fs');
 
 module.exports = async () => {
-  execFileSync(process.execPath, ['--import', 'tsx', 'tools/workspace/main.ts', 'sample', 'fixture'], { stdio: 'inherit' });
+  rmSync('.cache/phone-tests', { recursive: true, force: true });
+  execFileSync(process.execPath, ['--import', 'tsx', 'tools/workspace/main.ts', 'sample', 'fixture'], {
+    stdio: 'inherit',
+  });
 };

@@ -79,7 +79,8 @@ class FileSystemFile extends Entry {
     const descriptor = fs.openSync(this.path, fs.constants.O_WRONLY | fs.constants.O_APPEND);
     const { openHandles } = phone();
     const handle = {
-      writeBytesSync: (bytes: Uint8Array) => phone().write(basename(this.path), bytes, (part) => fs.writeSync(descriptor, part)),
+      writeBytesSync: (bytes: Uint8Array) =>
+        phone().write(basename(this.path), bytes, (part) => fs.writeSync(descriptor, part)),
       close: () => void (openHandles.delete(handle) && fs.closeSync(descriptor)),
     };
     openHandles.add(handle);

@@ -39,5 +39,5 @@ jest.mock('../../node_modules/expo/src/winter/fetch/ExpoFetchModule', () => ({
   ExpoFetchModule: require('./network').fetchModule,
 }));
 
-Object.assign(NativeModules, { RNZipArchive: zipArchive, RNCNetInfo: netInfoModule });
+Object.defineProperties(NativeModules, { RNZipArchive: { value: zipArchive }, RNCNetInfo: { value: netInfoModule } });
 Object.assign(NativeModules.StatusBarManager, { addListener() {}, removeListeners() {} });

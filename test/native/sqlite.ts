@@ -47,7 +47,8 @@ class NativeDatabase {
   }
 
   async prepareAsync(target: NativeStatement, sql: string): Promise<void> {
-    if (phone().writableBytes === 0 && /^(insert|replace|update)/i.test(sql)) throw new Error('database or disk is full');
+    if (phone().writableBytes === 0 && /^(insert|replace|update)/i.test(sql))
+      throw new Error('database or disk is full');
     try {
       target.statement = this.database.prepare(sql);
     } catch (error) {

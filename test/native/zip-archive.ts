@@ -2,24 +2,15 @@
 // so that the tests show the installer's own checks.
 import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
-import { open, type Entry, type Options, type ZipFile } from 'yauzl';
+import { openPromise, type Entry, type ZipFile } from 'yauzl';
 import { saveStream } from './file-system';
 
-const OPTIONS = { lazyEntries: true, decodeStrings: false, validateEntrySizes: false, autoClose: false };
-
-async function eachEntry(path: string, visit: (entry: Entry, zip: ZipFile) => unknown): Promise<void> {
-  const zip = await promisify<string, Options, ZipFile>(open)(path, OPTIONS);
-  await new Promise((resolve, reject) => {
-    zip.on('entry', (entry) => Promise.resolve(visit(entry, zip)).then(() => zip.readEntry(), reject));
-    zip.on('end', resolve).on('error', reject).readEntry();
-  }).finally(() => zip.close());
-}
+const OPTIONS = { decodeStrings: false, validateEntrySizes: false };
 
 async function* checkedBytes(entry: Entry, zip: ZipFile): AsyncGenerator<Uint8Array> {
   let crc = 0;
-  for await (const bytes of await promisify(zip.openReadStream.bind(zip))(entry)) {
+  for await (const bytes of await zip.openReadStreamPromise(entry)) {
     crc = crc32(bytes, crc);
     yield bytes;
   }
@@ -32,17 +23,20 @@ export default {
 
   async listContents(path: string): Promise<object[]> {
     const entries: object[] = [];
-    await eachEntry(path, (entry) => entries.push({ path: String(entry.fileName), size: entry.uncompressedSize }));
+    for await (const entry of (await openPromise(path, OPTIONS)).eachEntry()) {
+      entries.push({ path: String(entry.fileName), size: entry.uncompressedSize });
+    }
     return entries;
   },
 
   async unzip(path: string, folder: string): Promise<string> {
-    await eachEntry(path, async (entry, zip) => {
+    const zip = await openPromise(path, OPTIONS);
+    for await (const entry of zip.eachEntry()) {
       const name = String(entry.fileName);
-      if (name.endsWith('/')) return;
+      if (name.endsWith('/')) continue;
       mkdirSync(dirname(join(folder, name)), { recursive: true });
       await saveStream(checkedBytes(entry, zip), join(folder, name));
-    });
+    }
     return folder;
   },
 };

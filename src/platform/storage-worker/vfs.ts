@@ -16,7 +16,6 @@ export function installVfs({ capi, wasm, vfs }: Sqlite3Static): void {
   const nameAt = (pointer: WasmPointer): string => wasm.cstrToJs(pointer) ?? '';
   const memory = (pointer: WasmPointer, length: number): Uint8Array =>
     wasm.heap8u().subarray(Number(pointer), Number(pointer) + length);
-  const ok = (): 0 => capi.SQLITE_OK;
 
   /** An exception must not unwind through SQLite's own code. */
   function attempt(name: string | undefined, action: (file: MountedFile) => Sqlite3Result | void): Sqlite3Result {
@@ -56,10 +55,11 @@ export function installVfs({ capi, wasm, vfs }: Sqlite3Static): void {
           wasm.poke32(out, 0);
           return capi.SQLITE_OK;
         },
-        xLock: ok,
-        xUnlock: ok,
+        // Each needs a function of its own: the package gives one function one signature.
+        xLock: () => capi.SQLITE_OK,
+        xUnlock: () => capi.SQLITE_OK,
         xFileControl: () => capi.SQLITE_NOTFOUND,
-        xDeviceCharacteristics: ok,
+        xDeviceCharacteristics: () => 0,
       },
     },
   });
@@ -99,7 +99,7 @@ export function installVfs({ capi, wasm, vfs }: Sqlite3Static): void {
           wasm.cstrncpy(out, name, length);
           return capi.SQLITE_OK;
         },
-        xGetLastError: ok,
+        xGetLastError: () => capi.SQLITE_OK,
       },
     },
   });

@@ -10,6 +10,8 @@ export interface DirectoryEntry extends ZipEntry {
 
 // The records of PKWARE's APPNOTE, section 4.3, with the length of each one's fixed part.
 const END = { signature: 0x06054b50, bytes: 22 };
+const ZIP64_LOCATOR = { signature: 0x07064b50, bytes: 20 };
+const ZIP64_END_BYTES = 56;
 const ENTRY = { signature: 0x02014b50, bytes: 46 };
 const LOCAL_HEADER = { signature: 0x04034b50, bytes: 30 };
 const LONGEST_COMMENT = 0xffff;
@@ -26,6 +28,12 @@ function locateDirectory(zip: AccessHandle): { offset: number; length: number } 
   const tail = viewAt(zip, zip.getSize() - tailBytes, tailBytes);
   for (let at = tailBytes - END.bytes; at >= 0; at--) {
     if (tail.getUint32(at, true) !== END.signature) continue;
+    // A zip of more than 65,535 entries keeps its figures in a second record.
+    const locator = at - ZIP64_LOCATOR.bytes;
+    if (locator >= 0 && tail.getUint32(locator, true) === ZIP64_LOCATOR.signature) {
+      const end = viewAt(zip, Number(tail.getBigUint64(locator + 8, true)), ZIP64_END_BYTES);
+      return { length: Number(end.getBigUint64(40, true)), offset: Number(end.getBigUint64(48, true)) };
+    }
     return { length: tail.getUint32(at + 12, true), offset: tail.getUint32(at + 16, true) };
   }
   throw new Error('It has no table of contents.');
