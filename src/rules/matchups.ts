@@ -8,3 +8,13 @@ export function multiplierAgainst(chart: MatchupChart, attacker: string, defende
   const product = defenders.reduce((total, defender) => total * (chart[attacker]?.[defender] ?? 1), 1);
   return Math.round(product * PRECISION) / PRECISION;
 }
+
+/** `effective` is above 1 but short of the pack's threshold for super-effective. */
+export type Effectiveness = 'super' | 'effective' | 'neutral' | 'resisted' | 'immune';
+
+export function effectivenessOf(multiplier: number, superEffective: number): Effectiveness {
+  if (multiplier >= superEffective) return 'super';
+  if (multiplier > 1) return 'effective';
+  if (multiplier === 1) return 'neutral';
+  return multiplier === 0 ? 'immune' : 'resisted';
+}
