@@ -113,6 +113,14 @@ export interface MarkerSourcesTable {
   expectedQuantity: number;
 }
 
+/** Maps the ids of the search index to entries. See `search-index.ts`. */
+export interface SearchKeysTable {
+  id: number;
+  key: EntryKey;
+  /** The name's folded words, joined by spaces. */
+  foldedName: string;
+}
+
 export interface ContentTables {
   documents: { name: keyof Documents; json: string };
   entries: EntriesTable;
@@ -124,4 +132,5 @@ export interface ContentTables {
   drops: DropsTable;
   itemFlows: ItemFlowsTable;
   markerSources: MarkerSourcesTable;
+  searchKeys: SearchKeysTable;
 }

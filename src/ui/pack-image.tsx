@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useOpenPack } from '@/data/content/use-catalog';
 import { usePackImageUri } from '@/platform/pack-image';
+import { Picture } from '@/platform/picture';
 
 interface PackImageProps {
   path: string;
@@ -13,15 +13,5 @@ interface PackImageProps {
 /** A square picture from the installed pack. Decoration only: put its name beside it. */
 export function PackImage({ path, size, tintColor }: PackImageProps): ReactNode {
   const uri = usePackImageUri(useOpenPack().folder, path);
-  return (
-    <Image
-      source={uri === null ? null : { uri }}
-      recyclingKey={path}
-      contentFit="contain"
-      cachePolicy="memory"
-      tintColor={tintColor}
-      accessibilityLabel=""
-      style={{ width: size, height: size }}
-    />
-  );
+  return <Picture uri={uri} size={size} tintColor={tintColor} />;
 }

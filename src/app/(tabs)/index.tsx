@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/not-found';
+export { DexScreen as default } from '@/features/dex/dex-screen';

@@ -1,0 +1,1 @@
+export { CreatureScreen as default } from '@/features/creature/creature-screen';

@@ -1,0 +1,69 @@
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { entryPageQuery } from '@/data/content/entry-page';
+import { useCatalog, useElements } from '@/data/content/use-catalog';
+import { useContent } from '@/data/content/use-content';
+import type { Creature } from '@/schema/catalog';
+import { entryKey } from '@/schema/entry-key';
+import { EntryFields, RelatedEntries } from '@/ui/entry-facts';
+import { Column } from '@/ui/layout';
+import { NotFoundScreen } from '@/ui/not-found';
+import { useMirrorToRoute, useRouteParams } from '@/ui/route-params';
+import { ScrollScreen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { TwoColumns } from '@/ui/two-columns';
+import { useColors } from '@/ui/use-colors';
+import { useWideWindow } from '@/ui/use-wide-window';
+import { Skills, Traits } from './abilities';
+import { CreatureActions } from './creature-actions';
+import { DefenceGrid } from './defence-grid';
+import { EvolutionLine } from './evolution-line';
+import { Portrait } from './portrait';
+import { StatPanel } from './stat-panel';
+import { HatchesFrom, Regions } from './whereabouts';
+
+function Reference({ creature, elementIds }: { creature: Creature; elementIds: string[] }): ReactNode {
+  const page = useContent(entryPageQuery, [entryKey('creatures', creature.id)]);
+  if (!page) return null;
+  return (
+    <Column gap="xl">
+      {page.description !== null && <Text selectable>{page.description}</Text>}
+      <EvolutionLine creature={creature} />
+      <DefenceGrid elementIds={elementIds} />
+      <Traits creatureId={creature.id} />
+      <Skills creatureId={creature.id} />
+      <Regions creature={creature} />
+      <HatchesFrom creatureId={creature.id} />
+      <EntryFields fields={page.fields} />
+      <RelatedEntries related={page.related} />
+    </Column>
+  );
+}
+
+function CreaturePage({ creature }: { creature: Creature }): ReactNode {
+  const [formId, setFormId] = useState(useRouteParams<'form'>().form ?? null);
+  const form = creature.forms.find(({ id }) => id === formId);
+  useMirrorToRoute({ form: form?.id });
+  const { elements, stats } = form ?? creature;
+  const { accent } = useColors();
+  const color = useElements(elements)[0]?.color ?? accent;
+  // The part below the fold is drawn after the answer has been painted.
+  const painted = useDeferredValue(true, false);
+  return (
+    <ScrollScreen title={creature.name} parent="/" width={useWideWindow() ? 'wide' : 'text'}>
+      <TwoColumns>
+        <Column>
+          <Portrait creature={creature} form={form} color={color} onChooseForm={setFormId} />
+          <StatPanel creature={creature} base={stats} color={color} />
+          <CreatureActions id={creature.id} formId={form?.id} />
+        </Column>
+        {painted && <Reference creature={creature} elementIds={elements} />}
+      </TwoColumns>
+    </ScrollScreen>
+  );
+}
+
+export function CreatureScreen(): ReactNode {
+  const { id = '' } = useRouteParams<'id'>();
+  const creature = useCatalog().creatureById.get(id);
+  return creature ? <CreaturePage key={id} creature={creature} /> : <NotFoundScreen what="creature" id={id} />;
+}

@@ -1,0 +1,72 @@
+import Circle from 'lucide-react-native/icons/circle';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useCollection } from '@/data/personal/use-collection';
+import type { Creature, Form } from '@/schema/catalog';
+import { Chip, ChipStrip } from '@/ui/chip';
+import { CreatureIcon } from '@/ui/creature-icon';
+import { ElementBadge } from '@/ui/element';
+import { formatDexNumber } from '@/ui/format';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { leaf, space, tint } from '@/ui/theme';
+
+interface PortraitProps {
+  creature: Creature;
+  form: Form | undefined;
+  color: string;
+  onChooseForm: (id: string | null) => void;
+}
+
+export function Portrait({ creature, form, color, onChooseForm }: PortraitProps): ReactNode {
+  const collection = useCollection();
+  const formId = form?.id ?? null;
+  const caught = collection.has(creature.id, formId);
+  const shown = { ...(form ?? creature), name: creature.name };
+  return (
+    <Column gap="xs">
+      <View style={[styles.plate, { backgroundColor: tint(color) }]}>
+        <CreatureIcon creature={shown} size={shown.icon === null ? 88 : 128} />
+        <Column gap="xs" style={styles.facts}>
+          <Text variant="title" tone="muted">
+            {formatDexNumber(creature.number)}
+          </Text>
+          <Row wrap gap="xs" testID="creature-elements">
+            {shown.elements.map((id) => (
+              <ElementBadge key={id} id={id} />
+            ))}
+          </Row>
+          <Row>
+            <Chip
+              label="Caught"
+              icon={Circle}
+              selected={caught}
+              onPress={() => collection.mark(creature.id, formId, !caught)}
+            />
+          </Row>
+        </Column>
+      </View>
+      {creature.forms.length > 0 && (
+        <ChipStrip label="Forms">
+          {[{ id: null, name: 'Usual form' }, ...creature.forms].map(({ id, name }) => (
+            <Chip key={id ?? ''} role="radio" label={name} selected={id === formId} onPress={() => onChooseForm(id)} />
+          ))}
+        </ChipStrip>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: {
+    ...leaf,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});

@@ -1,0 +1,29 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from './button';
+import { formatNumber } from './format';
+
+/** Enough for most lists in one step, and few enough to draw without a stall. */
+const MORE = 30;
+
+interface ShortListProps<Item> {
+  items: readonly Item[];
+  /** How many show at first. */
+  limit?: number;
+  children: (item: Item, index: number) => ReactNode;
+}
+
+/** The start of a list inside a scrolling page, with a button for more. */
+export function ShortList<Item>({ items, limit = 6, children }: ShortListProps<Item>): ReactNode {
+  const [count, setCount] = useState(limit);
+  // A button in place of one row would save nothing.
+  const shown = items.length <= count + 1 ? items : items.slice(0, count);
+  const left = items.length - shown.length;
+  return (
+    <>
+      {shown.map(children)}
+      {left > 0 && (
+        <Button label={`Show more (${formatNumber(left)})`} kind="quiet" onPress={() => setCount(count + MORE)} />
+      )}
+    </>
+  );
+}
