@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { gameDayOf, hasReset, isKnownZone, nextResetAfter } from './game-day';
+import { gameDayOf, hasReset, isKnownZone, nextResetAfter, parseResetTime } from './game-day';
 
 const dayOf = (date: string) => Date.parse(date) / 86_400_000;
 
@@ -42,6 +42,11 @@ describe('game day', () => {
 
   it('resets on a later day, and after a clock that was far ahead', () => {
     expect([101, 100, 99, 98, 97].map((today) => hasReset(100, today))).toEqual([true, false, false, false, true]);
+  });
+
+  it('reads a typed time', () => {
+    expect(['4', '400', ' 04.00', '23:59'].map(parseResetTime)).toEqual(['04:00', '04:00', '04:00', '23:59']);
+    expect(['', '24:00', '4:60', '4pm'].map(parseResetTime)).toEqual([null, null, null, null]);
   });
 
   it('knows real zones only', () => {

@@ -72,3 +72,9 @@ export function nextResetAfter(instant: number, reset: DayReset): number {
 export function hasReset(day: GameDay, today: GameDay): boolean {
   return today > day || day - today > MAX_DAYS_TRAVELLED_BACK;
 }
+
+/** `HH:MM` from what a player types: "4", "4:00", "0400" or "04.00". Null for anything else. */
+export function parseResetTime(typed: string): string | null {
+  const match = /^([01]?\d|2[0-3])(?:[:.]?([0-5]\d))?$/.exec(typed.trim());
+  return match && `${match[1]?.padStart(2, '0')}:${match[2] ?? '00'}`;
+}

@@ -1,0 +1,1 @@
+export { EggScreen as default } from '@/features/eggs/egg-screen';

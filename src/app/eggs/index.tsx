@@ -1,0 +1,1 @@
+export { EggsScreen as default } from '@/features/eggs/eggs-screen';

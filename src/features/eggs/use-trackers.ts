@@ -1,0 +1,74 @@
+import { sortBy } from 'es-toolkit/array';
+import { useEffect, useMemo } from 'react';
+import { useGameDay } from '@/data/personal/use-game-day';
+import { newRecordId, useRecords, useRecordWriter } from '@/data/personal/use-records';
+import { addPats, patsToday, rollOver } from '@/rules/hatch';
+import { type HatchTracker, hatchTrackerRecords } from '@/schema/personal/planners';
+import type { Egg } from '@/schema/planners';
+import { offerUndo } from '@/ui/toast';
+
+export interface TrackedEgg {
+  id: string;
+  record: HatchTracker;
+  /** Undefined when an update removed it. */
+  egg: Egg | undefined;
+  /** Null when it is unknown. */
+  limit: number | null;
+  pats: number;
+  due: number;
+}
+
+export interface TrackerActions {
+  start: (egg: Egg) => void;
+  pat: (tracker: TrackedEgg, count: number) => void;
+  patAll: (trackers: readonly TrackedEgg[]) => void;
+  stop: (tracker: TrackedEgg) => void;
+}
+
+/** Oldest first, as they stand today. */
+export function useTrackers(eggs: readonly Egg[]): TrackedEgg[] {
+  const records = useRecords(hatchTrackerRecords);
+  const writer = useRecordWriter(hatchTrackerRecords);
+  const today = useGameDay();
+
+  // A reset is saved once it is seen, so that flying back over midnight does not bring the old count back.
+  useEffect(() => {
+    for (const [id, record] of records) {
+      if (rollOver(record, today) !== record) void writer.update(id, (stored) => stored && rollOver(stored, today));
+    }
+    // oxlint-disable-next-line react/exhaustive-deps -- a failed save changes `records`, and must not be tried forever
+  }, [today, writer]);
+
+  return useMemo(() => {
+    const eggById = new Map(eggs.map((egg) => [egg.id, egg]));
+    return sortBy([...records], [([, record]) => record.startedAt, ([id]) => id]).map(([id, record]) => {
+      const egg = eggById.get(record.eggId);
+      const limit = egg?.patsPerDay ?? null;
+      const pats = patsToday(record, today, limit);
+      return { id, record, egg, limit, pats, due: limit === null ? 0 : limit - pats };
+    });
+  }, [eggs, records, today]);
+}
+
+export function useTrackerActions(): TrackerActions {
+  const writer = useRecordWriter(hatchTrackerRecords);
+  const today = useGameDay();
+  return useMemo(() => {
+    const pat: TrackerActions['pat'] = ({ id, limit }, count) =>
+      void writer.update(id, (stored) => stored && addPats(stored, count, today, limit));
+    const restore = (trackers: readonly TrackedEgg[]): void =>
+      void writer.putAll(trackers.map(({ id, record }) => [id, record]));
+    return {
+      start: (egg) => void writer.put(newRecordId(), { eggId: egg.id, startedAt: Date.now(), pats: 0, day: today }),
+      pat,
+      patAll: (trackers) => {
+        for (const tracker of trackers) pat(tracker, tracker.due);
+        offerUndo('All pats given', () => restore(trackers));
+      },
+      stop: (tracker) => {
+        void writer.remove([tracker.id]);
+        offerUndo('Tracker removed', () => restore([tracker]));
+      },
+    };
+  }, [writer, today]);
+}
