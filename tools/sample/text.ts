@@ -1,0 +1,31 @@
+import { kebabCase, deburr } from 'es-toolkit/string';
+import Papa from 'papaparse';
+
+/** Reads a table written inline: a row per line, `;` between cells, no header. Missing cells are empty. */
+export function sheet<const Column extends string>(columns: Column[], text: string): Record<Column, string>[] {
+  const { data } = Papa.parse<string[]>(text.trim(), { delimiter: ';', skipEmptyLines: 'greedy' });
+  return data.map(
+    (cells) =>
+      Object.fromEntries(columns.map((column, index) => [column, cells[index]?.trim() ?? ''])) as Record<
+        Column,
+        string
+      >,
+  );
+}
+
+/** The items of a comma-separated list. */
+export function list(text: string): string[] {
+  return text
+    .split(',')
+    .map((item) => item.trim())
+    .filter(Boolean);
+}
+
+export function slug(name: string): string {
+  return kebabCase(deburr(name).replaceAll("'", '').replace('+', 'plus '));
+}
+
+/** `a lantern`, `an anvil`. */
+export function withArticle(noun: string): string {
+  return `${/^[aeiou]/i.test(noun) ? 'an' : 'a'} ${noun}`;
+}
