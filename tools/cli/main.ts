@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { buildPack } from '../compiler/build-pack';
 import { checkPack } from '../compiler/check-pack';
 import { formatProblem, messageOf } from '../compiler/problems';
+import { sampleCommand } from './sample';
 import { serveCommand } from './serve';
 import { siteCommand } from './site';
 
@@ -22,7 +23,7 @@ program
     console.log(bundlePath);
   });
 
-program.addCommand(serveCommand).addCommand(siteCommand);
+program.addCommand(sampleCommand).addCommand(serveCommand).addCommand(siteCommand);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(messageOf(error));
