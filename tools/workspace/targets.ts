@@ -26,7 +26,6 @@ const sample: Target = {
   folder: SAMPLE_PACK_FOLDER,
   inputs: ['tools/{sample,compiler}/**', 'src/schema/*.ts', 'package-lock.json'],
   async build(folder) {
-    // @ts-ignore
     const { writeSampleSource } = await import('../sample/write-sample');
     const { buildPack } = await import('../compiler/build-pack');
     const source = await mkdtemp(join(tmpdir(), 'creature-sample-'));
