@@ -1,0 +1,14 @@
+// npm runs `prepare` before it packs this project or installs it from git, when dist/ has to be built. It also runs it
+// after installing a checkout's own packages, when that would only cost time.
+import { spawnSync } from 'node:child_process';
+import { sep } from 'node:path';
+
+const { npm_command: command, npm_config_global: isGlobal, INIT_CWD: startedIn } = process.env;
+const startedInCheckout = `${startedIn}${sep}`.startsWith(`${process.cwd()}${sep}`);
+const isBeingPackaged = ['pack', 'publish'].includes(command) || isGlobal === 'true' || !startedInCheckout;
+
+if (isBeingPackaged) {
+  // Progress goes to stderr, because `npm pack` prints the tarball's name on stdout.
+  const { status } = spawnSync('npm run build', { shell: true, stdio: ['ignore', 2, 2] });
+  process.exitCode = status ?? 1;
+}
