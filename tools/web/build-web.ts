@@ -1,11 +1,11 @@
-import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
+import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { listFiles } from '../server/list-files';
 import { PAGE_POLICY } from '../server/security-headers';
 import { INDEX_FILE } from '../server/site-layout';
+import { copySqliteWasm } from '../workspace/copy-sqlite-wasm';
 import { runExpo } from '../workspace/expo';
 import { bundleScript } from './bundle-script';
 import { writeServiceWorker } from './write-service-worker';
@@ -22,16 +22,26 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(content));
 }
 
+async function replaceInFile(file: string, from: string, to: string): Promise<void> {
+  await writeFile(file, (await readFile(file, 'utf8')).replaceAll(from, to));
+}
+
+/** Git and many hosts' upload tools silently skip a folder named node_modules. */
+async function renameLibraryAssets(folder: string): Promise<void> {
+  const [from, to] = ['/assets/node_modules', '/assets/vendor'];
+  await rename(join(folder, from), join(folder, to));
+  const scripts = listFiles(folder).filter((path) => path.endsWith('.js'));
+  await Promise.all(scripts.map((path) => replaceInFile(join(folder, path), from, to)));
+}
+
 /** Writes the production web app, which is the same for every pack. */
 export async function buildWeb(folder: string): Promise<void> {
   await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
   await rm(join(folder, 'metadata.json'));
+  await renameLibraryAssets(folder);
+  await replaceInFile(join(folder, INDEX_FILE), '%CONTENT_SECURITY_POLICY%', PAGE_POLICY);
 
-  const page = join(folder, INDEX_FILE);
-  await writeFile(page, (await readFile(page, 'utf8')).replace('%CONTENT_SECURITY_POLICY%', PAGE_POLICY));
-
-  const sqlite = createRequire(import.meta.url).resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm');
-  await copyFile(sqlite, join(folder, 'sqlite3.wasm'));
+  await copySqliteWasm(folder);
   await bundleScript('src/platform/storage.worker.ts', join(folder, 'storage.worker.js'), { format: 'esm' });
   await bundleScript('tools/web/register-service-worker.ts', join(folder, 'register-sw.js'));
   await writeServiceWorker(folder);

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { dependencies } from '../../package.json';
+import { copySqliteWasm } from './copy-sqlite-wasm';
 import { ROOT } from './folders';
 
 /** The bundled CommonJS libraries expect a `require`. */
@@ -12,7 +13,9 @@ const require = createBundleRequire(import.meta.url);`;
 export async function buildCli(folder: string): Promise<void> {
   await build({
     entryPoints: [join(ROOT, 'tools/cli/main.ts')],
-    outfile: join(folder, 'main.mjs'),
+    outdir: folder,
+    outExtension: { '.js': '.mjs' },
+    splitting: true,
     bundle: true,
     platform: 'node',
     target: 'node20',
@@ -20,4 +23,5 @@ export async function buildCli(folder: string): Promise<void> {
     external: Object.keys(dependencies),
     banner: { js: BANNER },
   });
+  await copySqliteWasm(folder);
 }
