@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Range } from '@/schema/pack-rules';
 
 /** Long enough that dragging a slider or typing does not rewrite the address at each step. */
@@ -22,18 +22,41 @@ export function integerParam(text: string | undefined, { min, max }: Range): num
   return value >= min && value <= max ? value : undefined;
 }
 
-/** Keeps the address in step with the screen's state once it changes, so that a reload or a copied link shows the same. */
-export function useMirrorToRoute(state: Record<string, string | number | null | undefined>): void {
-  const navigation = useNavigation<{ setParams: (params: Record<string, string | undefined>) => void }>();
-  const serialised = JSON.stringify(Object.entries(state));
-  const mirrored = useRef(serialised);
+/**
+ * Keeps the address in step with the screen's state once it changes, so that a reload or a copied link shows the same.
+ * `onLinked` hears of parameters that come from elsewhere, as when a link leads to a tab that is already mounted.
+ */
+export function useMirrorToRoute<Name extends string>(
+  state: Record<Name, string | number | null | undefined>,
+  onLinked?: (params: RouteParams<Name>) => void,
+): void {
+  const navigation = useNavigation<{ setParams: (params: RouteParams<Name>) => void }>();
+  const params = useRouteParams<Name>();
+  const names = Object.keys(state) as Name[];
+  const serialise = (values: Partial<typeof state>): string =>
+    JSON.stringify(names.map((name) => [name, values[name]?.toString() ?? '']));
+  const ofState = serialise(state);
+  const ofRoute = serialise(params as Partial<typeof state>);
+  const lastState = useRef(ofState);
+  const lastRoute = useRef(ofRoute);
+
   useEffect(() => {
-    if (mirrored.current === serialised) return undefined;
+    if (lastState.current === ofState) return undefined;
     const timer = setTimeout(() => {
-      mirrored.current = serialised;
-      const pairs = JSON.parse(serialised) as [string, string | number | null][];
-      navigation.setParams(Object.fromEntries(pairs.map(([name, value]) => [name, value?.toString() || undefined])));
+      lastState.current = ofState;
+      lastRoute.current = ofState;
+      const pairs = JSON.parse(ofState) as [Name, string][];
+      navigation.setParams(
+        Object.fromEntries(pairs.map(([name, text]) => [name, text || undefined])) as RouteParams<Name>,
+      );
     }, MIRROR_DELAY_MILLISECONDS);
     return () => clearTimeout(timer);
-  }, [navigation, serialised]);
+  }, [navigation, ofState]);
+
+  const reportLink = useEffectEvent(() => onLinked?.(params));
+  useEffect(() => {
+    if (lastRoute.current === ofRoute) return;
+    lastRoute.current = ofRoute;
+    reportLink();
+  }, [ofRoute]);
 }

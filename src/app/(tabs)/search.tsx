@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/not-found';
+export { SearchScreen as default } from '@/features/search/search-screen';

@@ -34,7 +34,7 @@ export class PersonalStore {
   private readonly listeners = new Set<() => void>();
 
   constructor(
-    readonly database: PersonalDatabase,
+    private readonly database: PersonalDatabase,
     private readonly events: StoreEvents,
   ) {}
 
@@ -71,11 +71,15 @@ export class PersonalStore {
     return this.enqueue(() => this.load());
   }
 
+  /** Reads across all records, after the writes that are under way. */
+  query<Result>(work: (database: PersonalDatabase) => Promise<Result>): Promise<Result> {
+    return this.enqueue(() => work(this.database));
+  }
+
   /** Runs work on all records, such as an import, as one transaction. It rejects, changing nothing, on failure. */
   transact<Result>(work: (transaction: PersonalDatabase) => Promise<Result>): Promise<Result> {
     return this.enqueue(async () => {
-      const result = await this.database.transaction().execute(work);
-      this.events.onSaved();
+      const result = await this.commit(work);
       await this.load();
       return result;
     });
@@ -87,16 +91,25 @@ export class PersonalStore {
     return result;
   }
 
+  private async commit<Result>(work: (transaction: PersonalDatabase) => Promise<Result>): Promise<Result> {
+    const result = await this.database.transaction().execute(async (transaction) => {
+      // What the player deletes is overwritten, so that it cannot be read back from the file.
+      await sql`pragma secure_delete = on`.execute(transaction);
+      return work(transaction);
+    });
+    this.events.onSaved();
+    return result;
+  }
+
   private async savePending(): Promise<void> {
     const batch = this.pending;
     this.pending = [];
     let saved = false;
     try {
-      await this.database.transaction().execute(async (transaction) => {
+      await this.commit(async (transaction) => {
         for (const { change } of batch) await storeChange(transaction, change, Date.now());
       });
       saved = true;
-      this.events.onSaved();
     } catch (error) {
       this.events.onFailure(error);
       await this.load().catch(this.events.onFailure);

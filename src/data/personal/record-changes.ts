@@ -1,8 +1,5 @@
 import { chunk } from 'es-toolkit/array';
-import type { PersonalDatabase } from './migrations';
-
-/** Well below SQLite's limit on variables in one statement. */
-const ROWS_PER_STATEMENT = 1000;
+import { type PersonalDatabase, ROWS_PER_STATEMENT, writeRecords } from './migrations';
 
 export interface Collection {
   packId: string;
@@ -38,7 +35,7 @@ export async function storeChange(transaction: PersonalDatabase, change: RecordC
         .where('id', 'in', removed)
         .execute();
     }
-    if (written.length > 0) await transaction.replaceInto('records').values(written).execute();
+    await writeRecords(transaction, written);
   }
 }
 

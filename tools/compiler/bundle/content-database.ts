@@ -1,6 +1,7 @@
 import type { Documents } from '@/schema/content-tables';
 import { BUNDLE_SCHEMA_VERSION } from '@/schema/manifest';
 import type { PackContent } from '../content/compile-content';
+import { writeSearchIndex } from '../search-index';
 import { insertRows, writeDatabase } from './sqlite';
 
 /** The tables of `ContentTables`, under the same names. */
@@ -60,5 +61,6 @@ export function createContentDatabase(documents: Documents, rows: PackContent['r
     database.exec(INDEXES);
 
     // Indexes that are derived from the finished tables come here.
+    writeSearchIndex(database, documents.catalog, rows.entries);
   });
 }

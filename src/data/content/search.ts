@@ -1,0 +1,94 @@
+import { CompiledQuery } from 'kysely';
+import type { EntryRef } from '@/schema/entry-key';
+import { foldWords } from '@/schema/fold';
+import { CATEGORY_SPAN, searchTerm, TEXT_ROW_OFFSET } from '@/schema/search-index';
+import type { ContentDatabase } from './open-pack';
+
+export const MAX_HITS_PER_CATEGORY = 50;
+
+/** One more than is shown tells a cut list from a full one, and an entry may match in both of its rows. */
+const ROWS_PER_CATEGORY = (MAX_HITS_PER_CATEGORY + 1) * 2;
+
+export interface HitGroup {
+  /** Into the catalog's categories. */
+  categoryIndex: number;
+  /** For `readHits`, best first. */
+  ids: number[];
+  /** Whether there are more than `ids` holds. */
+  cut: boolean;
+}
+
+export interface Hit extends EntryRef {
+  description: string | null;
+}
+
+// One short range scan for each category, so the work does not grow with the pack.
+const FIND = `
+  with recursive spans(first) as (
+    select 0
+    union all
+    select first + ${CATEGORY_SPAN} from spans where first + ${CATEGORY_SPAN} <= (select max(id) from searchKeys)
+  )
+  select
+    (select json_group_array(id) from searchKeys where foldedName = ?2) as exact,
+    '[' || group_concat((
+      select json_group_array(rowid) from (
+        select rowid from search
+        where search match ?1 and rowid >= first and rowid < first + ${CATEGORY_SPAN}
+        limit ${ROWS_PER_CATEGORY}
+      )
+    )) || ']' as matches
+  from spans`;
+
+const EXACT_NAME = 0;
+const IN_NAME = 1;
+const IN_TEXT = 2;
+
+/**
+ * The entries in which every typed word starts a word. A group goes by its best hit (an exact name, a name, other
+ * text), and then by the pack's order of categories, which has creatures first.
+ */
+export async function findHits(database: ContentDatabase, typed: string): Promise<HitGroup[]> {
+  const words = foldWords(typed);
+  if (words.length === 0) return [];
+  // Folding leaves only letters and digits, so nothing that was typed can be FTS syntax.
+  const match = [...new Set(words.map(searchTerm))].map((term) => `"${term}"*`).join(' ');
+  const { rows } = await database.executeQuery<{ exact: string; matches: string }>(
+    CompiledQuery.raw(FIND, [match, words.join(' ')]),
+  );
+  const { exact = '[]', matches = '[]' } = rows[0] ?? {};
+
+  const groups = new Map<number, { best: number; ids: Set<number> }>();
+  const add = (id: number, quality: number): void => {
+    const categoryIndex = Math.floor(id / CATEGORY_SPAN);
+    const group = groups.get(categoryIndex);
+    if (!group) groups.set(categoryIndex, { best: quality, ids: new Set([id]) });
+    else if (group.ids.size <= MAX_HITS_PER_CATEGORY) group.ids.add(id);
+  };
+  for (const id of JSON.parse(exact) as number[]) add(id, EXACT_NAME);
+  for (const rowids of JSON.parse(matches) as number[][]) {
+    for (const rowid of rowids) {
+      if (rowid % CATEGORY_SPAN < TEXT_ROW_OFFSET) add(rowid, IN_NAME);
+      else add(rowid - TEXT_ROW_OFFSET, IN_TEXT);
+    }
+  }
+  return [...groups]
+    .sort(([indexA, a], [indexB, b]) => a.best - b.best || indexA - indexB)
+    .map(([categoryIndex, { ids }]) => ({
+      categoryIndex,
+      ids: [...ids].slice(0, MAX_HITS_PER_CATEGORY),
+      cut: ids.size > MAX_HITS_PER_CATEGORY,
+    }));
+}
+
+/** What the list shows of each hit. Only the hits in view are read. */
+export async function readHits(database: ContentDatabase, ids: number[]): Promise<Map<number, Hit>> {
+  if (ids.length === 0) return new Map();
+  const rows = await database
+    .selectFrom('searchKeys')
+    .innerJoin('entries', 'entries.key', 'searchKeys.key')
+    .select(['id', 'entries.key', 'name', 'icon', 'description'])
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}

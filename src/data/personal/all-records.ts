@@ -1,0 +1,44 @@
+import type { RecordsTable } from '@/schema/personal/tables';
+import { type PersonalDatabase, readAllRecords, writeRecords } from './migrations';
+
+export interface MergePlan {
+  /** Not on this device. */
+  added: RecordsTable[];
+  /** Changed later in the backup than on this device. */
+  updated: RecordsTable[];
+  /** The same on this device, or changed later here. */
+  kept: RecordsTable[];
+}
+
+const identity = ({ packId, kind, id }: RecordsTable): string => JSON.stringify([packId, kind, id]);
+
+/** Nothing is ever removed or doubled: of two versions of one record, the later one stays. */
+export async function planMerge(database: PersonalDatabase, incoming: readonly RecordsTable[]): Promise<MergePlan> {
+  const present = new Map((await readAllRecords(database)).map((record) => [identity(record), record]));
+  const plan: MergePlan = { added: [], updated: [], kept: [] };
+  for (const record of incoming) {
+    const own = present.get(identity(record));
+    const outcome = !own
+      ? 'added'
+      : own.value !== record.value && own.updatedAt < record.updatedAt
+        ? 'updated'
+        : 'kept';
+    plan[outcome].push(record);
+    if (outcome !== 'kept') present.set(identity(record), record);
+  }
+  return plan;
+}
+
+export async function mergeRecords(
+  transaction: PersonalDatabase,
+  incoming: readonly RecordsTable[],
+): Promise<MergePlan> {
+  const plan = await planMerge(transaction, incoming);
+  await writeRecords(transaction, [...plan.added, ...plan.updated]);
+  return plan;
+}
+
+/** Of every pack. */
+export async function clearRecords(transaction: PersonalDatabase): Promise<void> {
+  await transaction.deleteFrom('records').execute();
+}

@@ -1,0 +1,40 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { useCatalog } from '@/data/content/use-catalog';
+import { defineQuery, useContent } from '@/data/content/use-content';
+import { NotFoundScreen } from '@/ui/not-found';
+import { useRouteParams } from '@/ui/route-params';
+import { Screen } from '@/ui/screen';
+import { HitRow } from './hit-row';
+
+const FIRST_PAGE = 100;
+
+const categoryQuery = defineQuery('category', (database, category: string, limit: number) =>
+  database
+    .selectFrom('entries')
+    .select(['key', 'name', 'icon', 'description'])
+    .where('category', '=', category)
+    .orderBy('name')
+    .limit(limit)
+    .execute(),
+);
+
+/** Every entry of one category, by name. */
+export function CategoryScreen(): ReactNode {
+  const { category: id = '' } = useRouteParams<'category'>();
+  const category = useCatalog().categoryById.get(id);
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const entries = useContent(categoryQuery, [id, limit], { keepPrevious: true });
+  if (!category) return <NotFoundScreen what="category" id={id} />;
+  return (
+    <Screen title={category.name} parent="/search">
+      <FlashList
+        data={entries}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => <HitRow hit={item} />}
+        onEndReachedThreshold={2}
+        onEndReached={() => entries?.length === limit && setLimit(limit * 2)}
+      />
+    </Screen>
+  );
+}
