@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { Command, InvalidArgumentError } from 'commander';
-import { type SampleOptions, writeSampleSource } from '../sample/write-sample';
+import type { SampleOptions } from '../sample/write-sample';
 
 function parseWholeNumber(text: string): number {
   if (!/^\d+$/.test(text)) throw new InvalidArgumentError('It must be a whole number.');
@@ -14,6 +14,8 @@ async function writeSample(folder: string, options: SampleOptions): Promise<void
   });
   // The sample's tables have the same names as those of any pack, and would replace them.
   if (existing.length > 0) throw new Error(`${folder} is not empty. Name a new or empty folder.`);
+  // Its art is megabytes that no other command should wait for.
+  const { writeSampleSource } = await import('../sample/write-sample');
   await writeSampleSource(folder, options);
   console.log(`Wrote the sample pack's source to ${folder}`);
 }

@@ -1,3 +1,4 @@
+import { chmod } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { dependencies } from '../../package.json';
@@ -23,5 +24,6 @@ export async function buildCli(folder: string): Promise<void> {
     external: Object.keys(dependencies),
     banner: { js: BANNER },
   });
+  await chmod(join(folder, 'main.mjs'), 0o755);
   await copySqliteWasm(folder);
 }
