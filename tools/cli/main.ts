@@ -1,31 +1,31 @@
-import { Command } from 'commander';
-import { buildPack } from '../compiler/build-pack';
-import { checkPack } from '../compiler/check-pack';
-import { formatProblem, messageOf } from '../compiler/problems';
+import { Command, CommanderError } from 'commander';
+import { version } from '../../package.json';
+import { messageOf, PackError } from '../compiler/problems';
+import { buildCommand } from './build';
+import { checkCommand } from './check';
+import { EXIT_CODE_HELP, EXIT_CODES } from './exit-codes';
+import { initCommand } from './init';
 import { sampleCommand } from './sample';
 import { serveCommand } from './serve';
 import { siteCommand } from './site';
 
-const program = new Command('creature-reference');
+const program = new Command('creature-reference')
+  .description('Make, check and serve data packs for Offline Creature Reference.')
+  .version(version)
+  .showHelpAfterError('Add --help to see the usage.')
+  .addHelpText('after', EXIT_CODE_HELP)
+  .exitOverride();
 
-program.command('check <dir>').action(async (folder: string) => {
-  const { problems, errorCount } = await checkPack(folder);
-  for (const problem of problems) console.error(formatProblem(problem));
-  if (errorCount > 0) process.exitCode = 1;
-});
-
-program
-  .command('build <dir>')
-  .requiredOption('--out <dir>')
-  .action(async (folder: string, { out }: { out: string }) => {
-    const { problems, bundlePath } = await buildPack(folder, out);
-    for (const problem of problems) console.error(formatProblem(problem));
-    console.log(bundlePath);
-  });
-
-program.addCommand(sampleCommand).addCommand(serveCommand).addCommand(siteCommand);
+for (const command of [initCommand, checkCommand, buildCommand, serveCommand, siteCommand, sampleCommand]) {
+  program.addCommand(command.copyInheritedSettings(program));
+}
 
 program.parseAsync().catch((error: unknown) => {
-  console.error(messageOf(error));
-  process.exitCode = 1;
+  if (error instanceof CommanderError) {
+    // Commander has printed its own message, or the help that was asked for.
+    process.exitCode = error.exitCode === 0 ? 0 : EXIT_CODES.usage;
+  } else {
+    console.error(error instanceof PackError ? error.message : `error: ${messageOf(error)}`);
+    process.exitCode = error instanceof PackError ? EXIT_CODES.invalidPack : EXIT_CODES.failure;
+  }
 });

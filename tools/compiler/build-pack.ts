@@ -1,48 +1,67 @@
-import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { mkdir, mkdtemp, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { BUNDLE_SCHEMA_VERSION, MANIFEST_FILE, type Manifest } from '@/schema/manifest';
 import { stageBundle, type ProgressListener } from './bundle/stage-bundle';
 import { writeZip } from './bundle/zip';
-import { checkPack, type CheckResult } from './check-pack';
+import { checkPack, type CheckOptions, type CheckResult } from './check-pack';
+import type { PackContent } from './content/compile-content';
 import { PackError } from './problems';
 
-export interface BuildOptions {
+export interface BuildOptions extends CheckOptions {
   onProgress?: ProgressListener;
 }
 
-export interface BuildResult extends CheckResult {
+export interface WrittenPack {
   manifest: Manifest;
   bundlePath: string;
 }
 
-/** Writes a bundle and then its manifest. Rejects with a `PackError` when the source has errors. */
+export type BuildResult = CheckResult & WrittenPack;
+
+/** Checks a source and writes its bundle and manifest. Rejects with a `PackError` when the source has errors. */
 export async function buildPack(
   sourceFolder: string,
   outFolder: string,
   options: BuildOptions = {},
 ): Promise<BuildResult> {
-  const { onProgress = () => {} } = options;
-  const checked = await checkPack(sourceFolder);
-  const { content } = checked;
-  if (!content) throw new PackError(checked.problems);
+  const checked = await checkPack(sourceFolder, options);
+  if (!checked.content) throw new PackError(checked.problems);
+  return { ...checked, ...(await writePack(checked.content, outFolder, options.onProgress)) };
+}
 
+/**
+ * Makes everything in a staging folder, then moves the bundle into place and the manifest after it. A bundle's name
+ * carries its checksum, so whenever this stops, the manifest in `outFolder` names a whole bundle that matches it.
+ */
+export async function writePack(
+  content: PackContent,
+  outFolder: string,
+  onProgress: ProgressListener = () => {},
+): Promise<WrittenPack> {
   await mkdir(outFolder, { recursive: true });
   const staging = await mkdtemp(join(outFolder, '.building-'));
+  const cleanUp = (): void => rmSync(staging, { recursive: true, force: true, maxRetries: 3 });
+  process.once('exit', cleanUp);
   try {
     const paths = await stageBundle(content, staging, onProgress);
     const zipPath = join(staging, 'bundle.zip');
-    let done = 0;
-    const zip = await writeZip(zipPath, staging, paths, () =>
-      onProgress({ step: 'Zipping', done: ++done, total: paths.length }),
+    const zip = await writeZip(zipPath, staging, paths, (done) =>
+      onProgress({ step: 'Zipping', done, total: paths.length }),
     );
     const { id, version } = content.documents.catalog.pack;
-    const url = `bundle-${version.replace(/[^\w.-]+/g, '-')}-${zip.checksum.slice(7, 15)}.zip`;
+    const url = bundleName(version, zip.checksum);
     const manifest: Manifest = { packId: id, version, schemaVersion: BUNDLE_SCHEMA_VERSION, ...zip, url };
     await writeFile(join(staging, MANIFEST_FILE), `${JSON.stringify(manifest, null, 2)}\n`);
     await rename(zipPath, join(outFolder, url));
     await rename(join(staging, MANIFEST_FILE), join(outFolder, MANIFEST_FILE));
-    return { ...checked, manifest, bundlePath: join(outFolder, url) };
+    return { manifest, bundlePath: join(outFolder, url) };
   } finally {
-    await rm(staging, { recursive: true, force: true });
+    process.off('exit', cleanUp);
+    cleanUp();
   }
+}
+
+function bundleName(version: string, checksum: string): string {
+  return `bundle-${version.replace(/[^\w.-]+/g, '-')}-${checksum.replace('sha256:', '').slice(0, 8)}.zip`;
 }

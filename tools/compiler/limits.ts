@@ -4,8 +4,8 @@ export const MEGABYTE = 1_000_000;
 export const LIMITS = {
   packJsonBytes: MEGABYTE,
   tableBytes: 100 * MEGABYTE,
-  /** Of a workbook's contents once unzipped. */
-  workbookBytes: 400 * MEGABYTE,
+  /** Of a workbook's contents once unzipped: about a million cells, which take 2 GB of memory to parse. */
+  workbookBytes: 50 * MEGABYTE,
   rows: 1_000_000,
   columns: 200,
   categories: 200,

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { uniqBy } from 'es-toolkit/array';
 import pMap from 'p-map';
 import { CONTENT_DATABASE_FILE } from '@/schema/manifest';
-import { lookUp } from '../content/collections';
+import { lookUp } from '../collections';
 import type { PackContent } from '../content/compile-content';
 import { messageOf, PackError, ProblemLog } from '../problems';
 import type { SourceImage } from '../source/images';

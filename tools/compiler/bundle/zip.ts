@@ -12,7 +12,7 @@ export async function writeZip(
   zipPath: string,
   folder: string,
   paths: string[],
-  onFile: () => void,
+  onFile: (done: number) => void,
 ): Promise<Pick<Manifest, 'sizeBytes' | 'unpackedBytes' | 'checksum'>> {
   const hash = createHash('sha256');
   let sizeBytes = 0;
@@ -33,12 +33,12 @@ export async function writeZip(
       rawLastModDate: FIXED_DATE,
       useWebWorkers: false,
     });
-    for (const path of paths) {
+    for (const [index, path] of paths.entries()) {
       const bytes = await readFile(join(folder, path));
       unpackedBytes += bytes.length;
       // WebP does not deflate any further.
       await zip.add(path, new Uint8ArrayReader(bytes), { level: path === CONTENT_DATABASE_FILE ? 6 : 0 });
-      onFile();
+      onFile(index + 1);
     }
     await zip.close();
     await file.sync();

@@ -1,8 +1,8 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import type { Attack } from '@/schema/battle';
 import type { Documents, LearnsetsTable } from '@/schema/content-tables';
+import { byId, groupBy, lookUp } from '../collections';
 import type { Tables } from '../source/tables';
-import { byId, groupBy, lookUp } from './collections';
 import type { IconSet } from './icon-set';
 
 export function compileCatching({ pods, pod_bonuses, activities }: Tables, icons: IconSet): Documents['catching'] {

@@ -1,11 +1,11 @@
 import type { Catalog, Category, Creature, MatchupChart, PackInfo } from '@/schema/catalog';
 import { DEFAULT_RULES } from '@/schema/pack-rules';
 import { STAT_KEYS, type StatKey, type Stats } from '@/schema/stats';
+import { groupBy } from '../collections';
 import type { PackSettings } from '../source/pack-json';
 import type { PackSource } from '../source/read-source';
 import { compareText } from '../source/spelling';
 import type { Tables } from '../source/tables';
-import { groupBy } from './collections';
 import { elementColors } from './element-colors';
 import { PORTRAIT_SIZE, type IconSet } from './icon-set';
 

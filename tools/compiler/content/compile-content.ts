@@ -9,22 +9,23 @@ import { compileLayers, compileMarkers, type PlannedLayer } from './maps';
 import { compileEggs, compileTalentTrees } from './planners';
 
 /** The tables that come straight from the source. Indexes that are derived from them are not among these. */
-export type RowTable =
-  | 'entries'
-  | 'links'
-  | 'skills'
-  | 'learnsets'
-  | 'creatureTraits'
-  | 'markers'
-  | 'drops'
-  | 'itemFlows'
-  | 'markerSources';
+export const ROW_TABLES = [
+  'entries',
+  'links',
+  'skills',
+  'learnsets',
+  'creatureTraits',
+  'markers',
+  'drops',
+  'itemFlows',
+  'markerSources',
+] as const;
 
 /** Everything that a bundle will hold, short of the pixels. */
 export interface PackContent {
   documents: Omit<Documents, 'maps'>;
   layers: PlannedLayer[];
-  rows: { [Name in RowTable]: ContentTables[Name][] };
+  rows: { [Name in (typeof ROW_TABLES)[number]]: ContentTables[Name][] };
   /** By path inside the bundle. */
   icons: Map<string, BundleIcon>;
 }

@@ -3,10 +3,10 @@ import type { Category } from '@/schema/catalog';
 import type { EntriesTable, EntryField, LinksTable } from '@/schema/content-tables';
 import { BUILT_IN_CATEGORIES, entryKey, type EntryKey, type EntryRef } from '@/schema/entry-key';
 import { foldWords } from '@/schema/fold';
+import { lookUp } from '../collections';
 import type { PackSource } from '../source/read-source';
 import { labelFor } from '../source/spelling';
 import type { ExtraField, PageRow } from '../source/tables';
-import { lookUp } from './collections';
 import { formatFacts } from './format-facts';
 import { ICON_SIZE, PORTRAIT_SIZE, type IconSet } from './icon-set';
 

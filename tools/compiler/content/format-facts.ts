@@ -1,7 +1,7 @@
 import { entryKey, type BuiltInCategory } from '@/schema/entry-key';
+import { byId, groupBy, lookUp } from '../collections';
 import { withoutNoise } from '../source/numbers';
 import type { ExtraField, PageRow, Row, Tables } from '../source/tables';
-import { byId, groupBy, lookUp } from './collections';
 
 function fact(label: string, value: string | number | null): ExtraField[] {
   return value === null || value === '' ? [] : [{ label, text: String(value) }];

@@ -1,5 +1,5 @@
+import { lookUp } from '../collections';
 import type { SourceImage } from '../source/images';
-import { lookUp } from './collections';
 
 export const PORTRAIT_SIZE = 256;
 export const ICON_SIZE = 128;

@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit/math';
 import type { DropsTable, ItemFlowsTable, MarkerSourcesTable, MarkersTable } from '@/schema/content-tables';
 import { entryKey, type EntryKey } from '@/schema/entry-key';
+import { groupBy } from '../collections';
 import { withoutNoise } from '../source/numbers';
 import { looseKey } from '../source/spelling';
 import type { Tables } from '../source/tables';
-import { groupBy } from './collections';
 
 export function compileDrops({ drops }: Tables): DropsTable[] {
   return [...groupBy(drops, (row) => row.table)].flatMap(([tableId, rows]) => {

@@ -1,9 +1,9 @@
 import type { MarkersTable } from '@/schema/content-tables';
 import { TILE_SIZE, type MapLayer } from '@/schema/map';
+import { groupBy, lookUp } from '../collections';
 import type { SourceImage } from '../source/images';
 import type { PackSource } from '../source/read-source';
 import type { Tables } from '../source/tables';
-import { groupBy, lookUp } from './collections';
 
 /** A layer before its tiles are cut, which is when the colour of its edge comes to light. */
 export interface PlannedLayer extends Omit<MapLayer, 'background'> {

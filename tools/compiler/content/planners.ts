@@ -1,7 +1,7 @@
 import type { EntryKey, EntryRef } from '@/schema/entry-key';
 import type { Egg, TalentTree } from '@/schema/planners';
+import { byId, groupBy, lookUp } from '../collections';
 import type { Tables } from '../source/tables';
-import { byId, groupBy, lookUp } from './collections';
 import type { IconSet } from './icon-set';
 
 export function compileEggs({ eggs, hatches }: Tables, icons: IconSet): Egg[] {

@@ -1,6 +1,12 @@
+import { sumBy } from 'es-toolkit/math';
+import { groupBy } from '../collections';
 import { quote, type ProblemLog } from '../problems';
+import { withoutNoise } from './numbers';
 import { looseKey } from './spelling';
 import { placeOf, type Draft, type DraftTables, type PageRow, type Row, type RowSource } from './tables';
+
+/** Percentages that are rounded add up to at least this. Below it, a row is probably missing. */
+const LEAST_ROUNDED_TOTAL = 0.97;
 
 /** The rules that span more than one cell. Each passes over cells that already have an error. */
 export function checkRows(tables: DraftTables, categories: Draft<PageRow>[][], log: ProblemLog): void {
@@ -80,18 +86,26 @@ function rejectCycles<R extends RowSource & { id?: string }>(
   }
 }
 
-function rejectZeroWeights<R extends RowSource & { weight?: number }>(
+function checkWeights<R extends RowSource & { weight?: number }>(
   rows: R[],
   groupOf: (row: R) => unknown[],
   describe: (row: R) => string,
   log: ProblemLog,
 ): void {
-  const keyOf = (row: R): string => groupOf(row).join('|');
-  const settled = new Set(rows.filter((row) => row.weight !== 0).map(keyOf));
-  for (const row of rows) {
-    if (settled.has(keyOf(row)) || groupOf(row).includes(undefined)) continue;
-    settled.add(keyOf(row));
-    log.error(placeOf(row, 'weight'), `Every weight of ${describe(row)} is zero, so nothing can come of it.`);
+  const grouped = rows.filter((row) => !groupOf(row).includes(undefined));
+  for (const group of groupBy(grouped, (row) => groupOf(row).join('|')).values()) {
+    const [first] = group;
+    if (!first || group.some((row) => row.weight === undefined)) continue;
+    const total = sumBy(group, (row) => row.weight ?? 0);
+    if (total === 0) {
+      log.error(placeOf(first, 'weight'), `Every weight of ${describe(first)} is zero, so nothing can come of it.`);
+    } else if (total < LEAST_ROUNDED_TOTAL) {
+      const share = `${withoutNoise(total * 100)}%`;
+      log.warn(
+        placeOf(first, 'weight'),
+        `The weights of ${describe(first)} add up to ${share}, and are scaled to 100%.`,
+      );
+    }
   }
 }
 
@@ -129,7 +143,7 @@ function checkPods({ pods }: DraftTables, log: ProblemLog): void {
 
 function checkEggs({ hatches }: DraftTables, log: ProblemLog): void {
   rejectRepeats(hatches, ['egg', 'creature'], log);
-  rejectZeroWeights(
+  checkWeights(
     hatches,
     (row) => [row.egg],
     (row) => `the egg ${quote(row.egg ?? '')}`,
@@ -197,7 +211,7 @@ function checkDrops({ drops }: DraftTables, log: ProblemLog): void {
       log.warn(placeOf(drop, 'weight'), 'A row without a group is guaranteed, so its weight is ignored.');
     }
   }
-  rejectZeroWeights(
+  checkWeights(
     drops,
     (row) => [row.table, row.group ? looseKey(row.group) : undefined],
     (row) => `the group ${quote(row.group ?? '')} in ${quote(row.table ?? '')}`,

@@ -2,12 +2,10 @@ import type { EntryKey } from '@/schema/entry-key';
 import type { RespawnKind } from '@/schema/map';
 import { formatCount, LIMITS } from '../limits';
 import { quote } from '../problems';
+import { isDash, SheetNumber, type Cell } from './cell';
 import type { IdIndex, Lookup } from './id-index';
-import { fromPercent, parseNumber, type NumberStyle } from './numbers';
-import { didYouMean, looseKey, nearest } from './spelling';
-
-/** Trimmed text, or a workbook's own number, which needs no parsing. An empty cell is `''`. */
-export type Cell = string | number;
+import { fromPercent, readingsOf, type NumberStyle } from './numbers';
+import { didYouMean, nearest } from './spelling';
 
 export interface CellContext {
   header: string;
@@ -61,23 +59,21 @@ export const id: Column<string> = {
   },
 };
 
+/** The name of a one-of group of drops. Null for a guaranteed drop, which some authors spell out. */
+export const dropGroup: Column<string | null> = {
+  holds: 'text',
+  whenEmpty: null,
+  read: (cell, context) => (isDash(cell) || /^guaranteed$/i.test(String(cell)) ? null : name.read(cell, context)),
+};
+
 export const imagePath: Column<string> = { holds: 'code', read: (cell) => String(cell).replaceAll('\\', '/') };
 
 function readNumber(cell: Cell, isWhole: boolean, { numbers, reject }: CellContext): number | undefined {
-  if (typeof cell === 'number') return cell;
-  if (/^-?\d+$/.test(cell)) return Number(cell) + 0;
-  const usual = parseNumber(cell, numbers.mark);
-  const other = parseNumber(cell, numbers.mark === '.' ? ',' : '.');
-  if (usual === undefined || other === undefined) {
-    return usual ?? other ?? reject(`${quote(cell)} is not a number.`);
-  }
-  // Both marks fit, as in 1,234. Where only one reading is a whole number, or the cell has the usual mark, it is safe.
-  const isSafe = usual === other || numbers.isCertain || (isWhole ? !Number.isInteger(other) : false);
-  if (isSafe || (isWhole && usual > other) || cell.includes(numbers.mark)) return usual;
-  return reject(
-    `${quote(cell)} could be ${usual} or ${other}. Write it without a thousands separator, ` +
-      `or set "decimalMark" to "." or "," in pack.json.`,
-  );
+  if (cell instanceof SheetNumber) return cell.value;
+  if (/^\d+$/.test(cell)) return Number(cell);
+  const [value, other] = readingsOf(cell, isWhole, numbers);
+  if (other === undefined) return value ?? reject(`${quote(cell)} is not a number.`);
+  return reject(`${quote(cell)} could be ${value} or ${other}. Set "decimalMark" in pack.json to "." or ",".`);
 }
 
 function numberIn(min: number, max: number, isWhole: boolean): Column<number> {
@@ -206,8 +202,3 @@ export const elementPair: Column<string[]> = {
     return context.reject(`${quote(String(cell))} names ${elements.length} elements. Give one or two.`);
   },
 };
-
-/** What people and exporters write for "nothing" in a column that does not hold text. */
-export function isPlaceholder(cell: Cell): boolean {
-  return typeof cell === 'string' && cell.length < 6 && /^(|#?n\/?a|null|none|nan|\\n|\?)$/.test(looseKey(cell));
-}

@@ -1,13 +1,12 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join, parse } from 'node:path';
-import { BUILT_IN_CATEGORIES } from '@/schema/entry-key';
 import { formatBytes, LIMITS } from '../limits';
 import { formatPlace, messageOf, quote, type Place, type ProblemLog } from '../problems';
 import { decodeText } from './decode-text';
 import { parseDelimited, type Grid } from './grid';
 import type { PackSettings } from './pack-json';
 import { compareText, didYouMean, looseKey, nearest } from './spelling';
-import { ENTRY_TABLE, TABLE_NAMES, TABLES, type TableName } from './tables';
+import { ENTRY_TABLE, isBuiltInCategory, TABLE_NAMES, TABLES, type TableName } from './tables';
 import { parseWorkbook } from './workbook';
 
 /** A table that is there but could not be read has no grid. */
@@ -116,7 +115,7 @@ function categoryId(name: string): string {
 }
 
 function isUsableCategory(category: string, place: Place, log: ProblemLog): boolean {
-  if (BUILT_IN_CATEGORIES.some((builtIn) => builtIn === looseKey(category))) {
+  if (isBuiltInCategory(looseKey(category))) {
     log.error(place, `${quote(category)} is a built-in table. Move it out of the entries folder, or rename it.`);
   } else if (/[:|]/.test(category)) {
     log.error(place, `${quote(category)} cannot name a category: it holds a ":" or a "|".`);

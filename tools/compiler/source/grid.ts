@@ -1,7 +1,8 @@
-import Papa from 'papaparse';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { maxBy } from 'es-toolkit/array';
 import { formatCount, LIMITS } from '../limits';
 import type { Place, ProblemLog } from '../problems';
-import type { Cell } from './columns';
+import { cleanText, type Cell } from './cell';
 import type { DecimalMark } from './numbers';
 import { looseKey } from './spelling';
 import type { TableFormat } from './tables';
@@ -10,21 +11,24 @@ import type { TableFormat } from './tables';
 export interface Grid {
   place: Place;
   rows: Cell[][];
-  /** The decimal mark that goes with the file's delimiter. */
-  usualMark: DecimalMark;
+  /** The decimal mark that goes with the file's delimiter. Tabs go with either. */
+  usualMark: DecimalMark | undefined;
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
+const DIALECTS: { delimiter: string; usualMark?: DecimalMark }[] = [
+  { delimiter: ',', usualMark: '.' },
+  { delimiter: ';', usualMark: ',' },
+  { delimiter: '\t' },
+];
+
+const CSV_OPTIONS: Options = {
+  trim: true,
+  relax_quotes: true,
+  relax_column_count: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+};
+
 const HEADER_SEARCH_ROWS = 50;
-
-export function cleanText(text: string): string {
-  if (/^[ -~]*$/.test(text)) return text.trim();
-  return text
-    .replace(/\r\n?/g, '\n')
-    .replace(/[^\P{Cc}\t\n]|[\u200b\ufeff]/gu, '')
-    .normalize('NFC')
-    .trim();
-}
 
 /** Matches a header to a column: `Sp. Atk` is `spatk`, and `Catch rate (%)` is `catchrate`. */
 export function headerKey(header: Cell): string {
@@ -35,38 +39,31 @@ export function headerKey(header: Cell): string {
 /** The row near the top that names the most of the format's columns. Whatever is above it is a title. */
 export function findHeader(rows: Cell[][], format: TableFormat): { index: number; score: number } {
   const known = Object.keys(format.columns).map(headerKey);
-  let best = { index: 0, score: 0 };
-  rows.slice(0, HEADER_SEARCH_ROWS).forEach((row, index) => {
+  const candidates = rows.slice(0, HEADER_SEARCH_ROWS).map((row, index) => {
     const headers = new Set(row.slice(0, LIMITS.columns).map(headerKey));
-    const score = known.filter((key) => headers.has(key)).length;
-    if (score > best.score) best = { index, score };
+    return { index, score: known.filter((key) => headers.has(key)).length };
   });
-  return best;
+  return maxBy(candidates, ({ score }) => score) ?? { index: 0, score: 0 };
 }
 
 /** The delimiter is the one that brings out the format's headers, which a title or decimal commas cannot confuse. */
-export function parseDelimited(source: string, format: TableFormat, place: Place, log: ProblemLog): Grid | undefined {
-  if (source.includes('\0')) return log.error(place, 'This is not a text file. Save it as "CSV UTF-8".');
-  // Papa Parse takes a quote after a space for plain text, and expects one kind of line ending.
-  const text = source.replace(/\r\n?/g, '\n');
-  const parse = (delimiter: string, input: string, preview: number): Papa.ParseResult<string[]> =>
-    Papa.parse<string[]>(input, { delimiter, newline: '\n', preview });
-  const top = text.slice(0, 100_000);
-  const scores = DELIMITERS.map(
-    (delimiter) => findHeader(parse(delimiter, top, HEADER_SEARCH_ROWS).data, format).score,
-  );
-  const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
-
-  const { data, errors } = parse(delimiter, text, LIMITS.rows + HEADER_SEARCH_ROWS + 2);
-  const [quoteError] = errors;
-  if (quoteError) {
+export function parseDelimited(text: string, format: TableFormat, place: Place, log: ProblemLog): Grid | undefined {
+  if (/^.{0,20}\0/s.test(text)) return log.error(place, 'This is not CSV text. Save it as "CSV UTF-8".');
+  const top = text.slice(0, 100_000).replaceAll('"', '');
+  const dialect = maxBy(DIALECTS, ({ delimiter }) => {
+    return findHeader(parse(top, { ...CSV_OPTIONS, delimiter, to: HEADER_SEARCH_ROWS }), format).score;
+  });
+  const maxLines = LIMITS.rows + HEADER_SEARCH_ROWS;
+  try {
+    const rows = parse(text, { ...CSV_OPTIONS, delimiter: dialect?.delimiter, to: maxLines + 1 });
+    if (rows.length > maxLines)
+      return log.error(place, `It has more rows than the limit of ${formatCount(LIMITS.rows)}.`);
+    return { place, rows: rows.map((row) => row.map(cleanText)), usualMark: dialect?.usualMark };
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
     return log.error(
-      { ...place, row: (quoteError.row ?? 0) + 1 },
-      'A quoted cell is not closed properly. Put quotes around the whole cell, and double each quote inside it.',
+      { ...place, row: Number(error.records) + 1, column: String(Number(error.index) + 1) },
+      'This cell opens a quote and does not end with one. Put quotes around the whole cell, and double those inside it.',
     );
   }
-  if (data.length > LIMITS.rows + HEADER_SEARCH_ROWS + 1) {
-    return log.error(place, `It has more rows than the limit of ${formatCount(LIMITS.rows)}.`);
-  }
-  return { place, rows: data.map((row) => row.map(cleanText)), usualMark: delimiter === ';' ? ',' : '.' };
 }

@@ -1,27 +1,52 @@
 export type DecimalMark = '.' | ',';
 
-/** How one table writes numbers, which decides what `1,234` and `1.234` mean. */
+/** What is known of how one table writes numbers, which decides what `1,234` and `1.234` mean. */
 export interface NumberStyle {
-  mark: DecimalMark;
-  /** False when nothing but the file's delimiter speaks for the mark. */
-  isCertain: boolean;
+  /** By pack.json. */
+  declared: DecimalMark | undefined;
+  /** By the table's other numbers. */
+  proven: DecimalMark | undefined;
+  /** For the file's delimiter. */
+  usual: DecimalMark | undefined;
 }
 
 const DIGITS: Record<DecimalMark, RegExp> = {
   '.': /^(?:\d+|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}|(?=\.\d))(?:\.\d*)?(?:e[+-]?\d+)?$/i,
   ',': /^(?:\d+|[1-9]\d{0,2}(?:\.\d{3})+|(?=,\d))(?:,\d+)?(?:e[+-]?\d+)?$/i,
 };
+const MAX_LENGTH = 40;
 
 /** The number that `text` is when written with this decimal mark. `35%` is 0.35, and `1.5x` is 1.5. */
 export function parseNumber(text: string, mark: DecimalMark): number | undefined {
-  const match = /^([+\-−–]?)\s?[x×]?\s?(.*?)\s?([%x×]?)$/i.exec(text);
-  if (!match) return undefined;
-  const [, sign, body = '', unit] = match;
+  if (text.length > MAX_LENGTH) return undefined;
+  const narrow = text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
+  const [, sign, body = '', unit] = /^([+\-−–]?) ?[x×]? ?(.*?) ?([%x×]?)$/i.exec(narrow) ?? [];
   const digits = body.replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))/g, '');
   if (!DIGITS[mark].test(digits)) return undefined;
   const size = Number(digits.replaceAll(mark === '.' ? ',' : '.', '').replace(',', '.'));
   const value = unit === '%' ? fromPercent(size) : size;
   return sign && sign !== '+' ? 0 - value : value;
+}
+
+/** The numbers that a cell can mean: none, one, or two where nothing decides between 1.234 and 1234. */
+export function readingsOf(text: string, isWhole: boolean, style: NumberStyle): number[] {
+  const readings = { '.': parseNumber(text, '.'), ',': parseNumber(text, ',') };
+  const possible = [...new Set(Object.values(readings))].filter((value) => value !== undefined);
+  if (possible.length < 2) return possible;
+  const mark = decidingMark(text.includes(',') ? ',' : '.', isWhole, style);
+  const decided = mark && readings[mark];
+  return decided === undefined ? possible : [decided];
+}
+
+function decidingMark(separator: DecimalMark, isWhole: boolean, style: NumberStyle): DecimalMark | undefined {
+  const { declared, proven, usual } = style;
+  if (declared) return declared;
+  if (proven === separator) return proven;
+  // A stray `1,5` in a comma-separated file is too little to turn its `1.125` into a thousand.
+  if (separator === usual) return proven || (isWhole && usual === ',') ? undefined : usual;
+  // Three digits after the separator of a whole number are thousands.
+  if (isWhole) return separator === '.' ? ',' : '.';
+  return proven;
 }
 
 export function fromPercent(percent: number): number {
@@ -33,8 +58,8 @@ export function withoutNoise(value: number): number {
   return Number(value.toPrecision(15));
 }
 
-/** The decimal mark that a table's own numbers prove, such as the comma of `0,5`. */
-export function provenDecimalMark(cells: Iterable<string>): DecimalMark | undefined {
+/** The decimal mark that numbers prove, such as the comma of `0,5`. */
+export function provenDecimalMark(cells: string[]): DecimalMark | undefined {
   const proven = new Set<DecimalMark>();
   for (const cell of cells) {
     if (!/[.,]/.test(cell)) continue;

@@ -10,11 +10,12 @@ import type { Grid } from './grid';
 import { IdIndex } from './id-index';
 import { inspectImages, type ImageUse, type SourceImage } from './images';
 import { PACK_FILE, readPackJson, type PackSettings } from './pack-json';
-import { cellsOf, readRows } from './read-rows';
+import { readRows, textsAt } from './read-rows';
 import { didYouMean, looseKey, nearest } from './spelling';
 import { layOutTable, type TableLayout } from './table-layout';
 import {
   ENTRY_TABLE,
+  isBuiltInCategory,
   placeOf,
   TABLE_NAMES,
   TABLES,
@@ -57,14 +58,14 @@ export async function readSource(folder: string, log: ProblemLog): Promise<PackS
   const idsOf = (layout: TableLayout | undefined, key: string, tables: string[]): string[] => {
     const isReadable = layout && (layout.positions.has(key) || layout.records.length === 0);
     if (!isReadable) for (const table of tables) ids.markUnreadable(table);
-    return layout ? cellsOf(layout, key).map(String) : [];
+    return layout ? textsAt(layout, layout.positions.get(key)) : [];
   };
   if (found.hasUnreadableWorkbook) for (const table of [...TABLE_NAMES, ANY_CATEGORY]) ids.markUnreadable(table);
 
   const layouts = TABLE_NAMES.map((name) => {
     const format: TableFormat = TABLES[name];
     const layout = layOut(found.builtIn.get(name), format);
-    const isCategory = BUILT_IN_CATEGORIES.some((category) => category === name);
+    const isCategory = isBuiltInCategory(name);
     if (format.isRequired && !found.builtIn.has(name) && !found.hasUnreadableWorkbook) {
       log.error({ file: `${name}.csv` }, 'This table is missing. Every pack needs it.');
     } else if (format.isRequired && layout?.records.length === 0) {

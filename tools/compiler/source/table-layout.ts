@@ -1,6 +1,6 @@
 import { formatCount, LIMITS } from '../limits';
 import { quote, type Place, type ProblemLog } from '../problems';
-import type { Cell } from './columns';
+import type { Cell } from './cell';
 import { findHeader, headerKey, type Grid } from './grid';
 import type { DecimalMark } from './numbers';
 import { didYouMean, labelFor, nearest } from './spelling';
@@ -10,7 +10,7 @@ import { headerOf, type Origin, type TableFormat } from './tables';
 export interface TableLayout {
   format: TableFormat;
   origin: Origin;
-  usualMark: DecimalMark;
+  usualMark: DecimalMark | undefined;
   /** Where each of the format's columns is. */
   positions: Map<string, number>;
   /** Columns that the format does not know. Only a table with pages has any. */
@@ -28,7 +28,10 @@ export function layOutTable(grid: Grid, format: TableFormat, log: ProblemLog): T
     extras: [],
     records: [],
   };
-  if (grid.rows.every(isBlank)) return layout;
+  if (grid.rows.every(isBlank)) {
+    if (!format.isRequired) log.warn(grid.place, 'This file is empty, without even a header row.');
+    return layout;
+  }
 
   const { index, score } = findHeader(grid.rows, format);
   if (score === 0) {
@@ -58,17 +61,23 @@ function requiredKeys({ columns }: TableFormat): string[] {
 }
 
 function readRecords(grid: Grid, headerIndex: number, headers: string[], log: ProblemLog): TableLayout['records'] {
-  return grid.rows.flatMap((cells, index) => {
-    const isComment = /^#(\s|$)/.test(String(cells[0]));
-    const repeatsHeader = headers.every((header, position) => cells[position] === header);
-    if (index <= headerIndex || isBlank(cells) || isComment || repeatsHeader) return [];
+  const records = grid.rows.flatMap((cells, index) => {
+    const isNote = /^(#( |$)|```)/.test(String(cells[0])) && isBlank(cells.slice(1));
+    const repeatsHeader = headers.every((header, position) => String(cells[position]) === header);
+    return index <= headerIndex || isBlank(cells) || isNote || repeatsHeader ? [] : [{ row: index + 1, cells }];
+  });
+  const width = grid.rows[headerIndex]?.length ?? 0;
+  const isPadded = records.every(({ cells }) => cells.length > width);
+  const hint = grid.place.sheet ? '' : ' A cell that holds the delimiter needs quotes around it.';
+  for (const { row, cells } of records) {
     const stray = cells.find((cell, position) => position >= headers.length && cell !== '');
     if (stray !== undefined) {
-      const hint = grid.place.sheet ? '' : ' A cell that holds the delimiter needs quotes around it.';
-      log.error({ ...grid.place, row: index + 1 }, `${quote(String(stray))} is beyond the last header.${hint}`);
+      log.error({ ...grid.place, row }, `${quote(String(stray))} is beyond the last header.${hint}`);
+    } else if (cells.length > width && !isPadded) {
+      log.warn({ ...grid.place, row }, `This row has ${cells.length} cells, and the header has ${width}.${hint}`);
     }
-    return [{ row: index + 1, cells }];
-  });
+  }
+  return records;
 }
 
 function matchHeaders(layout: TableLayout, headers: string[], row: number, log: ProblemLog): void {

@@ -1,4 +1,4 @@
-import type { BuiltInCategory, EntryKey } from '@/schema/entry-key';
+import { BUILT_IN_CATEGORIES, type BuiltInCategory, type EntryKey } from '@/schema/entry-key';
 import { MARKER_TYPES } from '@/schema/map';
 import { LIMITS } from '../limits';
 import type { Place } from '../problems';
@@ -7,6 +7,7 @@ import {
   color,
   coordinate,
   decimalFrom,
+  dropGroup,
   elementPair,
   entry,
   id,
@@ -43,7 +44,6 @@ const stat = wholeFrom(0);
 const inherited = optional(stat);
 const quantity = orElse(wholeFrom(1), 1);
 const weight = orElse(decimalFrom(0), 1);
-const gridPosition = decimalFrom(-LIMITS.wholeNumber);
 
 export const ENTRY_TABLE = { columns: page } satisfies TableFormat;
 
@@ -119,8 +119,8 @@ export const TABLES = {
     columns: {
       ...page,
       tree: idIn('talent_trees'),
-      x: gridPosition,
-      y: gridPosition,
+      x: coordinate,
+      y: coordinate,
       requires: orElse(listOf(idIn('talents')), []),
       title: optional(idIn('titles')),
       points: orElse(wholeFrom(0), 1),
@@ -160,7 +160,7 @@ export const TABLES = {
     columns: {
       table: idIn('drops'),
       item: entry,
-      group: optional(name),
+      group: dropGroup,
       min: orElse(wholeFrom(0), 1),
       max: optional(wholeFrom(1)),
       weight,
@@ -176,6 +176,10 @@ export const TABLES = {
 export type TableName = keyof typeof TABLES;
 
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+
+export function isBuiltInCategory(name: string): name is BuiltInCategory {
+  return BUILT_IN_CATEGORIES.some((category) => category === name);
+}
 
 /** A cell of a column that the format does not know. */
 export type ExtraField = { label: string; text: string } | { label: string; keys: EntryKey[] };

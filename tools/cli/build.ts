@@ -1,0 +1,42 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { Command } from 'commander';
+import { MANIFEST_FILE } from '@/schema/manifest';
+import { writePack } from '../compiler/build-pack';
+import { readBundle, type PackData } from '../compiler/changes/pack-data';
+import { checkPack } from '../compiler/check-pack';
+import { formatBytes } from '../compiler/limits';
+import { messageOf } from '../compiler/problems';
+import { EXIT_CODES } from './exit-codes';
+import { progressLine } from './progress-line';
+import { reportCheck, withReportOptions, type ReportOptions } from './report';
+
+interface BuildOptions extends ReportOptions {
+  out: string;
+}
+
+/** A damaged earlier build must not stand in the way of the one that replaces it. */
+async function earlierBuild(out: string): Promise<PackData | undefined> {
+  if (!existsSync(join(out, MANIFEST_FILE))) return undefined;
+  return readBundle(out).catch((error) => void console.error(`Changes are not listed. ${messageOf(error)}`));
+}
+
+async function build(folder: string, options: BuildOptions): Promise<void> {
+  // Without a listener a signal would skip the 'exit' listener that deletes the half-made bundle.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(EXIT_CODES.interrupted));
+
+  const progress = progressLine(process.stderr);
+  const previous =
+    options.previous === undefined ? await earlierBuild(options.out) : await readBundle(options.previous);
+  progress.show({ step: 'Reading the tables', done: 0, total: 1 });
+  const checked = await checkPack(folder, { previous }).finally(progress.clear);
+  const content = reportCheck(checked, options);
+  if (!content) return console.error('Nothing was written.');
+  const { manifest, bundlePath } = await writePack(content, options.out, progress.show).finally(progress.clear);
+  console.log(`Wrote ${bundlePath} (${formatBytes(manifest.sizeBytes)}) and ${join(options.out, MANIFEST_FILE)}.`);
+}
+
+export const buildCommand = withReportOptions(new Command('build'))
+  .description('compile a pack source into a bundle and its manifest')
+  .requiredOption('--out <dir>', 'the folder to write; an earlier build in it is the default for --previous')
+  .action(build);

@@ -1,0 +1,62 @@
+import type { Command } from 'commander';
+import { listIds, type PackChanges } from '../compiler/changes/compare-packs';
+import type { CheckResult } from '../compiler/check-pack';
+import type { PackContent } from '../compiler/content/compile-content';
+import { formatCount } from '../compiler/limits';
+import { formatProblem } from '../compiler/problems';
+import { EXIT_CODES } from './exit-codes';
+
+export interface ReportOptions {
+  previous?: string;
+  strict?: boolean;
+}
+
+/** What `check` and `build` both take. */
+export function withReportOptions(command: Command): Command {
+  return command
+    .argument('<dir>', 'the folder that holds pack.json')
+    .option('--previous <path>', 'list the changes since this bundle: a zip, a manifest or a build folder')
+    .option('--strict', 'fail on warnings too');
+}
+
+function counted(count: number, one: string, many = `${one}s`): string {
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
+}
+
+function describeChanges({ previousVersion, tables }: PackChanges): string {
+  if (tables.length === 0) return `No changes since ${previousVersion}.`;
+  const lines = tables.flatMap((changes) =>
+    (['added', 'changed', 'removed'] as const)
+      .filter((kind) => changes[kind].length > 0)
+      .map((kind) => `  ${changes.table}: ${formatCount(changes[kind].length)} ${kind} (${listIds(changes[kind])})`),
+  );
+  return [`Changes since ${previousVersion}:`, ...lines].join('\n');
+}
+
+function describeContent({ documents: { catalog }, rows, layers }: PackContent): string {
+  const counts = [
+    counted(catalog.creatures.length, 'creature'),
+    counted(rows.entries.length - catalog.creatures.length, 'other entry', 'other entries'),
+    counted(layers.length, 'map'),
+    counted(rows.markers.length, 'marker'),
+  ];
+  return `${catalog.pack.name} ${catalog.pack.version}: ${counts.join(', ')}.`;
+}
+
+/** Prints a check's result and sets the exit code. Gives the content only when it may be built. */
+export function reportCheck(result: CheckResult, { strict }: ReportOptions): PackContent | undefined {
+  const { problems, errorCount, content, changes } = result;
+  for (const problem of problems) console.error(formatProblem(problem));
+  if (changes) console.log(describeChanges(changes));
+  for (const warning of changes?.warnings ?? []) console.error(`warning: ${warning}`);
+
+  const warningCount = result.warningCount + (changes?.warnings.length ?? 0);
+  const totals = `${counted(errorCount, 'error')}, ${counted(warningCount, 'warning')}.`;
+  if (content && !(strict && warningCount > 0)) {
+    console.log(`${describeContent(content)} ${totals}`);
+    return content;
+  }
+  console.error(totals);
+  process.exitCode = EXIT_CODES.invalidPack;
+  return undefined;
+}
