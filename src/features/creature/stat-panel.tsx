@@ -11,7 +11,7 @@ import { Slider } from '@/ui/slider';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { StatChart } from './stat-chart';
-import { useGrowth } from './use-growth';
+import { useGrowth } from '@/ui/use-growth';
 
 interface StatPanelProps {
   creature: Creature;

@@ -4,7 +4,7 @@ import { usePreference } from '@/data/personal/use-records';
 import type { Growth } from '@/rules/stats';
 import type { Range, StatRules } from '@/schema/pack-rules';
 import { growthPreference } from '@/schema/personal/lookup';
-import { integerParam, useMirrorToRoute, useRouteParams } from '@/ui/route-params';
+import { integerParam, useMirrorToRoute, useRouteParams } from './route-params';
 
 const within = (value: number | undefined, { min, max }: Range): number => clamp(value ?? min, min, max);
 
