@@ -2,6 +2,8 @@ import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { EntryKey } from '@/schema/entry-key';
 import type { TalentNode, TalentTree, Title } from '@/schema/planners';
+import type { SharedTalentPlan } from './share-payloads';
+import { References } from './share-references';
 
 export type NodeState = 'taken' | 'available' | 'locked';
 
@@ -71,4 +73,11 @@ export function totalsOf(nodes: readonly TalentNode[]): TalentTotals {
     title: maxBy(titles, (title) => title.rank) ?? null,
     materials: [...materials.values()].sort((a, b) => b.quantity - a.quantity),
   };
+}
+
+/** Swaps the placeholders of a plan that came from a link for the tree and nodes that the pack has gained since. */
+export function healPlan<Plan extends SharedTalentPlan>(trees: readonly TalentTree[], plan: Plan): Plan {
+  const treeId = new References(trees).heal(plan.treeId);
+  const nodes = new References(trees.find(({ id }) => id === treeId)?.nodes ?? []);
+  return { ...plan, treeId, nodeIds: plan.nodeIds.map((id) => nodes.heal(id)) };
 }

@@ -3,14 +3,9 @@ import { useCallback, useMemo } from 'react';
 import { useDocument } from '@/data/content/use-content';
 import { listNeeds, type Need, nodesToUnlock } from '@/rules/needs';
 import type { EntryKey } from '@/schema/entry-key';
-import {
-  MAX_QUANTITY,
-  neededItemRecords,
-  ownedItemRecords,
-  talentPlanRecords,
-  unlockedTalentRecords,
-} from '@/schema/personal/planners';
+import { MAX_QUANTITY, neededItemRecords, ownedItemRecords, unlockedTalentRecords } from '@/schema/personal/planners';
 import { useRecords, useRecordWriter } from './use-records';
+import { useTalentPlans } from './use-talent-plans';
 
 /** A negative quantity takes away, down to none. The result is rounded, since items come whole. */
 export type AddOwned = (key: EntryKey, quantity: number) => void;
@@ -38,14 +33,14 @@ export function useAddOwned(): AddOwned {
 /** Undefined for the few milliseconds that reading the talent trees takes. */
 export function useNeeds(): Needs | undefined {
   const trees = useDocument('talents');
-  const plans = useRecords(talentPlanRecords);
+  const plans = useTalentPlans(trees);
   const unlocked = useRecords(unlockedTalentRecords);
   const byHand = useRecords(neededItemRecords);
   const owned = useRecords(ownedItemRecords);
   const addOwned = useAddOwned();
   return useMemo(() => {
     if (trees === undefined) return undefined;
-    const linked = [...plans.values()].filter((plan) => plan.inNeeds);
+    const linked = plans.filter((plan) => plan.inNeeds);
     const all = listNeeds(byHand, nodesToUnlock(trees, linked, unlocked), owned);
     const remaining = new Map(all.filter(({ left }) => left > 0).map(({ key, left }) => [key, left]));
     return { all, remaining, addOwned };

@@ -50,12 +50,12 @@ export const unlockedTalentRecords = defineRecords({
   schema: z.object({ unlockedAt: z.number() }),
 });
 
-/** The id of the plan that was open last. */
+/** What was open last. Without a plan, the tree shows its latest. */
 export const openTalentPlanPreference = definePreference({
   name: 'openTalentPlan',
   label: 'open talent plan',
   scope: 'pack',
-  schema: z.nullable(z.string()),
+  schema: z.nullable(z.object({ treeId: z.string(), planId: z.nullable(z.string()) })),
   fallback: null,
 });
 

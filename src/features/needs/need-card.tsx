@@ -1,0 +1,122 @@
+import { sumBy } from 'es-toolkit/math';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { type ItemSources, itemSourcesQuery } from '@/data/content/item-sources';
+import { useContent } from '@/data/content/use-content';
+import { useRecords } from '@/data/personal/use-records';
+import type { Need } from '@/rules/needs';
+import type { EntryRef } from '@/schema/entry-key';
+import { neededItemRecords } from '@/schema/personal/planners';
+import { Badge } from '@/ui/badge';
+import { IconButton } from '@/ui/button';
+import { EntryRow, REMOVED_IN_UPDATE, RemovedRow } from '@/ui/entry-link';
+import { formatCount, formatNumber } from '@/ui/format';
+import { Card, Column, Row } from '@/ui/layout';
+import { ProgressBar } from '@/ui/progress-bar';
+import { entryPageHref, mapHref } from '@/ui/routes';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { QuantityField } from './quantity-field';
+import type { NeedActions } from './use-need-actions';
+
+function describeSources({ drops, asItem }: ItemSources): string {
+  const first = (kind: 'sells' | 'gives', lead: string): string | undefined => {
+    const [flow, ...more] = asItem.filter((each) => each.kind === kind);
+    return flow && `${lead} ${flow.name}${more.length > 0 ? ` and ${more.length} more` : ''}`;
+  };
+  const places = sumBy(drops, (drop) => drop.markerCount);
+  const ways = [
+    drops[0] && `${formatCount(places, 'place')}, best ${drops[0].name}`,
+    first('sells', 'Sold by'),
+    first('gives', 'From'),
+  ];
+  return ways.filter(Boolean).slice(0, 2).join(' · ') || 'The game data names no source';
+}
+
+interface NeedCardProps {
+  need: Need;
+  /** Undefined when an update removed the item. */
+  item: EntryRef | undefined;
+  actions: NeedActions;
+}
+
+export function NeedCard({ need, item, actions }: NeedCardProps): ReactNode {
+  const { key, byHand, forTalents, owned, left } = need;
+  const sources = useContent(itemSourcesQuery, [key]);
+  const record = useRecords(neededItemRecords).get(key);
+  const name = item?.name ?? REMOVED_IN_UPDATE;
+  const total = byHand + forTalents;
+  const remove = record && (
+    <IconButton label={`Remove ${name}`} icon={Trash} onPress={() => actions.remove(key, name, record)} />
+  );
+  if (!item) {
+    return (
+      <Card flush>
+        <RemovedRow subtitle={`Need ${formatNumber(total)}, own ${formatNumber(owned)}`} actions={remove} />
+      </Card>
+    );
+  }
+  const onMap = sources?.drops[0] && (
+    <IconButton label={`Show ${name} on the map`} icon={MapPin} href={mapHref({ item: key })} />
+  );
+  return (
+    <Card flush testID={`need ${name}`}>
+      <EntryRow
+        entry={item}
+        href={entryPageHref(key)}
+        subtitle={sources ? describeSources(sources) : ' '}
+        subtitleLines={2}
+        actions={
+          (onMap || remove) && (
+            <>
+              {onMap}
+              {remove}
+            </>
+          )
+        }
+      />
+      <Column gap="sm" style={styles.counts}>
+        <Row wrap spread aria-live="polite" style={styles.status}>
+          {left === 0 ? (
+            <Badge kind="good" icon={CircleCheck} label="Enough" />
+          ) : (
+            <Text variant="heading" tone="accentText">{`${formatNumber(left)} left`}</Text>
+          )}
+          <Text variant="caption" tone="muted">
+            {`Need ${formatNumber(total)}`}
+            {forTalents > 0 && (byHand > 0 ? `, ${formatNumber(forTalents)} for talents` : ' for talents')}
+          </Text>
+        </Row>
+        <ProgressBar label={`${name} owned`} value={owned} max={total} />
+        {/* The list reuses a card for other items, and half-typed text must not follow. */}
+        <Row key={key} wrap style={styles.fields}>
+          {byHand > 0 && (
+            <QuantityField
+              label={forTalents > 0 ? 'Extra need' : 'Need'}
+              itemName={name}
+              value={byHand}
+              min={1}
+              onChange={(quantity) => actions.setNeeded(key, quantity)}
+            />
+          )}
+          <QuantityField
+            label="Own"
+            itemName={name}
+            value={owned}
+            min={0}
+            onChange={(quantity) => actions.setOwned(key, quantity)}
+          />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  status: { minHeight: 26 },
+  fields: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { useRecordWriter } from '@/data/personal/use-records';
+import type { EntryKey } from '@/schema/entry-key';
+import { type NeededItem, neededItemRecords, ownedItemRecords } from '@/schema/personal/planners';
+import { offerUndo } from '@/ui/toast';
+
+export interface NeedActions {
+  /** Puts the item at the top, needed once unless it already has a quantity. */
+  add: (key: EntryKey) => void;
+  setNeeded: (key: EntryKey, quantity: number) => void;
+  setOwned: (key: EntryKey, quantity: number) => void;
+  remove: (key: EntryKey, name: string, record: NeededItem) => void;
+}
+
+export function useNeedActions(): NeedActions {
+  const needed = useRecordWriter(neededItemRecords);
+  const owned = useRecordWriter(ownedItemRecords);
+  return useMemo(
+    () => ({
+      add: (key) => {
+        const addedAt = Date.now();
+        void needed.update(key, (item) => ({ quantity: item?.quantity ?? 1, addedAt }));
+      },
+      setNeeded: (key, quantity) => void needed.update(key, (item) => item && { ...item, quantity }),
+      setOwned: (key, quantity) => void owned.update(key, () => (quantity > 0 ? { quantity } : undefined)),
+      remove: (key, name, record) => {
+        void needed.remove([key]);
+        offerUndo(`Removed ${name}`, () => void needed.put(key, record));
+      },
+    }),
+    [needed, owned],
+  );
+}
