@@ -1,4 +1,5 @@
-import initSqlite, { type Database, type Sqlite3Static, type SqlValue } from '@sqlite.org/sqlite-wasm';
+import initSqlite, { type Database, type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import { chunk } from 'es-toolkit/array';
 
 export type { Database };
 
@@ -33,17 +34,24 @@ export async function openDatabase(bytes: Uint8Array): Promise<Database> {
   return database;
 }
 
-/** Inserts rows whose keys are the table's column names. */
+const ROWS_PER_INSERT = 2000;
+
+/**
+ * Inserts rows whose keys are the table's column names. They cross into WebAssembly as JSON, many at a time, which is
+ * several times quicker than binding each value. A column of bytes crosses as hex.
+ */
 export function insertRows<Row extends object>(database: Database, table: string, rows: readonly Row[]): void {
   const [first] = rows;
   if (!first) return;
   const columns = Object.keys(first) as (keyof Row & string)[];
-  const statement = database.prepare(
-    `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+  const values = columns.map((column, index) =>
+    first[column] instanceof Uint8Array ? `unhex(value ->> ${index})` : `value ->> ${index}`,
   );
-  try {
-    for (const row of rows) statement.bind(columns.map((column) => row[column] as SqlValue)).stepReset();
-  } finally {
-    statement.finalize();
+  const sql = `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM jsonb_each(?)`;
+  const toJsonValue = (value: unknown): unknown =>
+    value instanceof Uint8Array ? Buffer.from(value).toString('hex') : value;
+  for (const batch of chunk(rows, ROWS_PER_INSERT)) {
+    const json = JSON.stringify(batch.map((row) => columns.map((column) => toJsonValue(row[column]))));
+    database.exec({ sql, bind: [json] });
   }
 }

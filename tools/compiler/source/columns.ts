@@ -70,7 +70,8 @@ export const imagePath: Column<string> = { holds: 'code', read: (cell) => String
 
 function readNumber(cell: Cell, isWhole: boolean, { numbers, reject }: CellContext): number | undefined {
   if (cell instanceof SheetNumber) return cell.value;
-  if (/^\d+$/.test(cell)) return Number(cell);
+  // Nearly every number is this plain, and has one reading.
+  if (/^-?[1-9]\d*(\.\d\d?)?$/.test(cell)) return Number(cell);
   const [value, other] = readingsOf(cell, isWhole, numbers);
   if (other === undefined) return value ?? reject(`${quote(cell)} is not a number.`);
   return reject(`${quote(cell)} could be ${value} or ${other}. Set "decimalMark" in pack.json to "." or ",".`);

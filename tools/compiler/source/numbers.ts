@@ -62,7 +62,7 @@ export function withoutNoise(value: number): number {
 export function provenDecimalMark(cells: string[]): DecimalMark | undefined {
   const proven = new Set<DecimalMark>();
   for (const cell of cells) {
-    if (!/[.,]/.test(cell)) continue;
+    if (!/[.,]/.test(cell) || (proven.has('.') && !cell.includes(','))) continue;
     const fitsPoint = parseNumber(cell, '.') !== undefined;
     const fitsComma = parseNumber(cell, ',') !== undefined;
     if (fitsPoint !== fitsComma) proven.add(fitsPoint ? '.' : ',');

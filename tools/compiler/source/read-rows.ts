@@ -87,7 +87,7 @@ function extraColumn(label: string, toDecimalPoints: boolean): Column<ExtraField
       const { ids } = context;
       const items = splitList(cell);
       if (items.length === 0) return null;
-      if (items.every((item) => ids.findQualified(item).length > 0 || ids.looksQualified(item))) {
+      if (items.every((item) => ids.looksQualified(item) || ids.findQualified(item).length > 0)) {
         const keys = links.read(cell, context);
         return keys && { label, keys };
       }
