@@ -9,6 +9,9 @@ const isBeingPackaged = ['pack', 'publish'].includes(command) || isGlobal === 't
 
 if (isBeingPackaged) {
   // Progress goes to stderr, because `npm pack` prints the tarball's name on stdout.
-  const { status } = spawnSync('npm run build', { shell: true, stdio: ['ignore', 2, 2] });
+  const stdio = ['ignore', 2, 2];
+  // The build's own packages go into this folder, whatever flags the outer command had.
+  const env = { ...process.env, npm_config_global: 'false', npm_config_dry_run: 'false' };
+  const { status } = spawnSync('npm run build', { shell: true, stdio, env });
   process.exitCode = status ?? 1;
 }
