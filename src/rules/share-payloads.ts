@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import type { ByteReader, ByteWriter } from './share-bytes';
 import { type Referable, References } from './share-references';
+import { withoutRepeats } from './tiers';
 
 // Payloads hold the pack's ids. What the pack lacks is read as a placeholder id, which is safe to save and to share again.
 
@@ -72,14 +73,12 @@ const tiers: PayloadFormat<SharedTierList> = {
   },
   read(reader, pack) {
     const creatures = new References(pack.creatures);
-    const placed = new Set<string>();
-    const isFirstPlace = (id: string): boolean => !placed.has(id) && Boolean(placed.add(id));
     const name = shortText(reader.text());
     const rows = reader.list(() => ({
       label: shortText(reader.text()),
-      creatureIds: reader.list(() => creatures.read(reader)).filter(isFirstPlace),
+      creatureIds: reader.list(() => creatures.read(reader)),
     }));
-    return { name, rows: atMost(LINK_LIMITS.tierRows, 'rows', rows) };
+    return { name, rows: withoutRepeats(atMost(LINK_LIMITS.tierRows, 'rows', rows)) };
   },
 };
 

@@ -116,7 +116,7 @@ export function SharePreview<Kind extends ShareKind>(props: SharePreviewProps<Ki
     const saved = await onSave(payload);
     setSaving(false);
     if (!saved) return;
-    showToast({ message: `Saved “${payload.name}”` });
+    showToast({ message: `Saved as a new ${SHARE_NOUNS[kind]}` });
     leave();
   };
   const Frame = fill ? Screen : ScrollScreen;

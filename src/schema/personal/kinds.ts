@@ -3,6 +3,7 @@ import * as lookup from './lookup';
 import * as planners from './planners';
 import type { RecordKind } from './record-kind';
 import * as settings from './settings';
+import * as tiers from './tiers';
 
 /** Every kind that the app stores. A backup is checked against these. */
 export const RECORD_KINDS: RecordKind<unknown>[] = [
@@ -18,4 +19,6 @@ export const RECORD_KINDS: RecordKind<unknown>[] = [
   planners.ownedItemRecords,
   settings.dayResetPreference,
   settings.themePreference,
+  tiers.tierListRecords,
+  tiers.openTierListPreference,
 ];

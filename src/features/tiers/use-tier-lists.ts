@@ -1,0 +1,95 @@
+import { sortBy } from 'es-toolkit/array';
+import { useMemo } from 'react';
+import { useCatalog } from '@/data/content/use-catalog';
+import { newRecordId, usePreference, useRecords, useRecordWriter } from '@/data/personal/use-records';
+import { LINK_LIMITS, type SharedTierList } from '@/rules/share-payloads';
+import { References } from '@/rules/share-references';
+import { emptyRows, withoutRepeats } from '@/rules/tiers';
+import { openTierListPreference, type TierList, tierListRecords, type TierRow } from '@/schema/personal/tiers';
+
+export const DEFAULT_NAME = 'My tier list';
+
+export type EditRows = (next: (rows: TierRow[]) => TierRow[]) => void;
+
+export interface TierLists {
+  /** Oldest first. */
+  saved: (TierList & { id: string })[];
+  /** Null while no list is saved: `list` is then an empty one, which its first edit saves. */
+  openId: string | null;
+  list: SharedTierList;
+  open: (id: string) => void;
+  /** Saves a list and opens it. A name that is taken gets a number. */
+  create: (list: SharedTierList) => Promise<boolean>;
+  /** `next` must be pure. */
+  editRows: EditRows;
+  rename: (name: string) => void;
+  /** Returns the function that undoes it. */
+  remove: (list: TierList & { id: string }) => () => void;
+}
+
+export function freeName(wanted: string, lists: readonly { name: string }[]): string {
+  const taken = new Set(lists.map(({ name }) => name));
+  let name = wanted;
+  for (let copy = 2; taken.has(name); copy += 1) {
+    const suffix = ` ${copy}`;
+    // Not half of an emoji.
+    name = wanted.slice(0, LINK_LIMITS.textLength - suffix.length).replace(/[\ud800-\udbff]$/, '') + suffix;
+  }
+  return name;
+}
+
+/** Creatures that a link named before the pack had them take their places once it does. */
+function healed(rows: readonly TierRow[], creatures: References): TierRow[] {
+  return withoutRepeats(rows.map((row) => ({ ...row, creatureIds: row.creatureIds.map((id) => creatures.heal(id)) })));
+}
+
+export function useTierLists(): TierLists {
+  const { creatures, pack } = useCatalog();
+  const records = useRecords(tierListRecords);
+  const writer = useRecordWriter(tierListRecords);
+  const [preferredId, open] = usePreference(openTierListPreference);
+  const references = useMemo(() => new References(creatures), [creatures]);
+  const saved = useMemo(
+    () =>
+      sortBy(
+        [...records].map(([id, list]) => ({ ...list, id })),
+        ['createdAt', 'id'],
+      ),
+    [records],
+  );
+  const stored = saved.find(({ id }) => id === preferredId) ?? saved[0];
+  const list = useMemo(
+    () => ({
+      name: stored?.name ?? DEFAULT_NAME,
+      rows: stored ? healed(stored.rows, references) : emptyRows(pack.rules.tiers),
+    }),
+    [stored, references, pack],
+  );
+
+  const add = (id: string, { name, rows }: SharedTierList): Promise<boolean> => {
+    open(id);
+    return writer.put(id, { name: freeName(name, saved), rows, createdAt: Date.now() });
+  };
+  // An Undo may come from the render before the first edit, and must find the list that this edit saved.
+  let id = stored?.id;
+  const edit = (next: (current: SharedTierList) => Partial<SharedTierList>): void => {
+    if (id === undefined) {
+      id = newRecordId();
+      void add(id, list);
+    }
+    void writer.update(id, (current) => current && { ...current, ...next(current) });
+  };
+  return {
+    saved,
+    openId: stored?.id ?? null,
+    list,
+    open,
+    create: (shared) => add(newRecordId(), shared),
+    editRows: (next) => edit(({ rows }) => ({ rows: next(healed(rows, references)) })),
+    rename: (name) => edit(() => ({ name })),
+    remove: ({ id: removedId, ...removed }) => {
+      void writer.remove([removedId]);
+      return () => void writer.put(removedId, removed);
+    },
+  };
+}
