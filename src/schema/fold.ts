@@ -13,7 +13,7 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 const UNDECOMPOSED = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
-const APOSTROPHES = /['`´ʹʻʼʽˈ‘’‛′＇｀]/g;
+const APOSTROPHES = /['`ʹʻʼʽˈ‘’‛′]/g;
 const ACCENTS = /[\u0300-\u036f\ufe00-\ufe0f]/g;
 const CJK = '[\\u3005\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7af\\u{20000}-\\u{3134f}]';
 const CJK_START = new RegExp(`^${CJK}`, 'u');
@@ -26,8 +26,10 @@ const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
  */
 export function foldWords(text: string): string[] {
   const folded = text
-    .replace(APOSTROPHES, '')
+    // Typed for an apostrophe, but it would decompose into a space.
+    .replaceAll('´', '')
     .normalize('NFKD')
+    .replace(APOSTROPHES, '')
     .toLowerCase()
     .replace(ACCENTS, '')
     // Puts kana and hangul together again, since their marks change the character.

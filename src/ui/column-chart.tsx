@@ -6,8 +6,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { radius } from './theme';
 
 const MAX_BAR_WIDTH = 34;
-/** The library leaves this much room above its tallest bar. */
-const HEADROOM = 10;
 
 interface ColumnChartProps {
   columns: { value: number; color: string }[];
@@ -25,12 +23,12 @@ export function ColumnChart({ columns, max, height }: ColumnChartProps): ReactNo
   return (
     <View
       aria-hidden
-      style={[styles.frame, { height: height + HEADROOM }]}
+      style={[styles.frame, { height }]}
       // A screen that is covered measures as 0 on the web.
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
-        <View style={styles.chart}>
+        <View style={[styles.chart, { left: gap / 2 }]}>
           <BarChart
             data={columns.map(({ value, color }) => ({ value, frontColor: color }))}
             maxValue={Math.max(max, 1)}
@@ -38,7 +36,7 @@ export function ColumnChart({ columns, max, height }: ColumnChartProps): ReactNo
             height={height}
             barWidth={barWidth}
             spacing={gap}
-            initialSpacing={gap / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={radius.md}
             barBorderTopRightRadius={radius.sm / 2}

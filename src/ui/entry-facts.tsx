@@ -59,6 +59,7 @@ const styles = StyleSheet.create(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: space.lg,
     minHeight: 46,

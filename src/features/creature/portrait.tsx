@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCollection } from '@/data/personal/use-collection';
+import { textScale } from '@/platform/text-size';
 import type { Creature, Form } from '@/schema/catalog';
 import { Chip, ChipStrip } from '@/ui/chip';
 import { CreatureIcon } from '@/ui/creature-icon';
@@ -28,7 +29,7 @@ export function Portrait({ creature, form, color, onChooseForm }: PortraitProps)
     <Column gap="xs">
       <View style={[styles.plate, { backgroundColor: tint(color) }]}>
         <CreatureIcon creature={shown} size={shown.icon === null ? 88 : 128} />
-        <Column gap="xs" style={styles.facts}>
+        <Column gap="xs" style={[styles.facts, { flexBasis: 110 * textScale() }]}>
           <Text variant="title" tone="muted">
             {formatDexNumber(creature.number)}
           </Text>
@@ -68,5 +69,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  facts: { flexGrow: 1, flexShrink: 1 },
 });

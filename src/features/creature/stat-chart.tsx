@@ -33,7 +33,9 @@ export function StatChart({ stats, ceiling, max, color }: BarsProps & { ceiling?
           <Bars stats={ceiling} max={max} color={tint(color, 0.22)} />
         </View>
       )}
-      <Bars stats={stats} max={max} color={color} />
+      <View testID="stat-bars">
+        <Bars stats={stats} max={max} color={color} />
+      </View>
       <View style={styles.figures}>
         {STAT_KEYS.map((key) => (
           <View key={key} accessible style={cell}>

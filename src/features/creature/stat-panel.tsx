@@ -10,8 +10,8 @@ import { Card, Row } from '@/ui/layout';
 import { Slider } from '@/ui/slider';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { StatChart } from './stat-chart';
 import { useGrowth } from '@/ui/use-growth';
+import { StatChart } from './stat-chart';
 
 interface StatPanelProps {
   creature: Creature;
