@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit/object';
-import { drawCreature } from '../art/creature';
+import { drawCreature } from '../art/creatures/draw-creature';
 import { ELEMENT_IDS, elementIds, ELEMENTS } from '../lore/elements';
 import { FORMS, ROSTER, type Species } from '../lore/roster';
 import { nth, type Random } from '../random';
