@@ -2,6 +2,7 @@ import type { Activity, Attack, Pod } from './battle';
 import type { Catalog } from './catalog';
 import type { EntryKey, EntryRef } from './entry-key';
 import type { MapLayer, MarkerType, RespawnKind } from './map';
+import type { MarkerColumnsTable } from './map-index';
 import type { Egg, TalentTree } from './planners';
 
 /** Parts of a pack that are always read whole, each stored as one JSON row. All are always present. */
@@ -129,6 +130,7 @@ export interface ContentTables {
   learnsets: LearnsetsTable;
   creatureTraits: CreatureTraitsTable;
   markers: MarkersTable;
+  markerColumns: MarkerColumnsTable;
   drops: DropsTable;
   itemFlows: ItemFlowsTable;
   markerSources: MarkerSourcesTable;

@@ -47,6 +47,21 @@ export const themes = { light: { colors: lightColors }, dark: { colors: darkColo
 
 export type Theme = typeof themes.light;
 
+/** Drawn on a map's own art, so the same in both themes. Each marker colour comes with an icon of its own. */
+export const mapColors = {
+  chest: '#FFB938',
+  gather: '#6FDF8F',
+  alpha: '#FF7A8A',
+  npc: '#7CC4FF',
+  quest: '#D3A6FF',
+  spawn: '#FFA877',
+  travel: '#62E6DE',
+  pin: '#FFFFFF',
+  ink: darkColors.background,
+  paper: darkColors.text,
+  route: darkColors.accent,
+} as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { sm: 6, md: 12, lg: 20, pill: 999 } as const;

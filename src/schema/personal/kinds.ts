@@ -1,5 +1,6 @@
 import * as collection from './collection';
 import * as lookup from './lookup';
+import * as map from './map';
 import * as planners from './planners';
 import type { RecordKind } from './record-kind';
 import * as settings from './settings';
@@ -11,6 +12,10 @@ export const RECORD_KINDS: RecordKind<unknown>[] = [
   collection.caughtFormRecords,
   lookup.growthPreference,
   lookup.recentSearchesPreference,
+  map.mapPinRecords,
+  map.mapPositionRecords,
+  map.mapSettingsPreference,
+  map.markerDoneRecords,
   planners.hatchTrackerRecords,
   planners.talentPlanRecords,
   planners.unlockedTalentRecords,

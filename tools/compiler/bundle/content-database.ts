@@ -2,6 +2,7 @@ import type { Documents } from '@/schema/content-tables';
 import { BUNDLE_SCHEMA_VERSION } from '@/schema/manifest';
 import type { PackContent } from '../content/compile-content';
 import { writeSearchIndex } from '../search-index';
+import { compileMarkerColumns } from '../map-index';
 import { insertRows, writeDatabase } from './sqlite';
 
 /** The tables of `ContentTables`, under the same names. */
@@ -19,6 +20,9 @@ const TABLES = `
   CREATE TABLE markers (
     id TEXT NOT NULL, layerId TEXT NOT NULL, type TEXT NOT NULL, name TEXT NOT NULL, x REAL NOT NULL, y REAL NOT NULL,
     regionId TEXT, entryKey TEXT, dropTableId TEXT, respawn TEXT NOT NULL, respawnMinutes INTEGER, level INTEGER
+  );
+  CREATE TABLE markerColumns (
+    layerId TEXT NOT NULL, name TEXT NOT NULL, bytes BLOB NOT NULL, json TEXT, PRIMARY KEY (layerId, name)
   );
   CREATE TABLE drops (
     tableId TEXT NOT NULL, groupIndex INTEGER NOT NULL, kind TEXT NOT NULL, position INTEGER NOT NULL,
@@ -62,5 +66,6 @@ export function createContentDatabase(documents: Documents, rows: PackContent['r
 
     // Indexes that are derived from the finished tables come here.
     writeSearchIndex(database, documents.catalog, rows.entries);
+    insertRows(database, 'markerColumns', compileMarkerColumns(documents.maps, rows.markers));
   });
 }
