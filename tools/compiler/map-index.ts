@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math';
 import type { MarkersTable } from '@/schema/content-tables';
 import { type LayerGeometry, MARKER_FACTS, type MarkerColumnsTable, pickArrayFor, pointCode } from '@/schema/map-index';
-import { groupBy, lookUp } from './content/collections';
+import { groupBy, lookUp } from './collections';
 
 type IndexedLayer = LayerGeometry & { id: string };
 

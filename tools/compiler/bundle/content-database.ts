@@ -1,8 +1,8 @@
 import type { Documents } from '@/schema/content-tables';
 import { BUNDLE_SCHEMA_VERSION } from '@/schema/manifest';
 import type { PackContent } from '../content/compile-content';
-import { writeSearchIndex } from '../search-index';
 import { compileMarkerColumns } from '../map-index';
+import { writeSearchIndex } from '../search-index';
 import { insertRows, writeDatabase } from './sqlite';
 
 /** The tables of `ContentTables`, under the same names. */
