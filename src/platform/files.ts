@@ -20,8 +20,6 @@ export interface Files {
   /** Removes a file or a whole folder. Nothing there is no error. */
   remove(path: string): Promise<void>;
   freeBytes(): Promise<number>;
-  /** Of all installs and personal data. */
-  usedBytes(): Promise<number>;
   /** Asks the system not to evict the app's files when space runs low. */
   askToKeep(): void;
 }
@@ -72,7 +70,6 @@ export const files: Files = {
   },
 
   freeBytes: async () => Paths.availableDiskSpace,
-  usedBytes: async () => Paths.document.size ?? 0,
   // A phone never evicts the documents folder.
   askToKeep() {},
 };

@@ -18,6 +18,5 @@ export const files: Files = {
     return quota - usage;
   },
 
-  usedBytes: () => storage().usedBytes(),
   askToKeep: () => void navigator.storage.persist(),
 };

@@ -1,4 +1,4 @@
-import { Kysely, type QueryResult } from 'kysely';
+import { Kysely, sql as rawSql, type QueryResult } from 'kysely';
 import { GenericSqliteDialect } from 'kysely-generic-sqlite';
 
 export type SqlValue = string | number | null | Uint8Array;
@@ -42,4 +42,11 @@ export function kyselyFor<Tables>(connection: SqlConnection): Kysely<Tables> {
   }
 
   return new Kysely<Tables>({ dialect: new GenericSqliteDialect(() => ({ db: connection, query, close })) });
+}
+
+export async function databaseBytes<Tables>(database: Kysely<Tables>): Promise<number> {
+  const size = rawSql<{
+    bytes: number;
+  }>`SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size`;
+  return (await size.execute(database)).rows[0]?.bytes ?? 0;
 }

@@ -9,7 +9,7 @@ const uriOf = (path: string): string => pathToFileURL(path).href;
 const statOf = (path: string): fs.Stats | undefined => fs.statSync(path, { throwIfNoEntry: false });
 const childrenOf = (path: string): string[] => fs.readdirSync(path).map((name) => join(path, name));
 
-export function bytesUnder(path: string): number {
+function bytesUnder(path: string): number {
   const stat = fs.statSync(path);
   return stat.isDirectory() ? childrenOf(path).reduce((sum, child) => sum + bytesUnder(child), 0) : stat.size;
 }

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import { attempt } from 'es-toolkit/util';
 import * as z from 'zod/mini';
 import { files } from '@/platform/files';
@@ -43,6 +44,12 @@ export async function writeReceipt(folder: string, receipt: Receipt): Promise<vo
   } finally {
     await file.close();
   }
+}
+
+/** The room that game data takes: the unpacked install, and any unfinished download. */
+export async function gameDataBytes({ manifest }: Receipt): Promise<number> {
+  const zips = await Promise.all((await files.listFolders()).map((folder) => files.sizeOf(zipPath(folder))));
+  return manifest.unpackedBytes + sum(zips);
 }
 
 async function isResumable(folder: string): Promise<boolean> {

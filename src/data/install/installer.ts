@@ -13,6 +13,7 @@ import { httpSource } from './http-source';
 import { InstallError, installError, reasonOf } from './install-error';
 import { removeStrays } from './install-folders';
 import { activate, catchUp, currentPack } from './installed-pack';
+import { explainFullDisk } from './space';
 import { stageDownload, stageFile, type Progress } from './stage';
 
 export type InstallStatus =
@@ -85,6 +86,8 @@ async function switchTo(staged: OpenPack, confirm?: ConfirmSwitch): Promise<Inst
     await activate(staged);
     files.askToKeep();
     return from ? { state: 'installed', manifest: staged.manifest } : { state: 'idle' };
+  } catch (error) {
+    throw await explainFullDisk(error, staged.manifest.sizeBytes + staged.manifest.unpackedBytes);
   } finally {
     if (currentPack() !== staged) {
       await staged.database.destroy();

@@ -1,5 +1,5 @@
 import { files } from '@/platform/files';
-import { installError, reasonOf } from './install-error';
+import { InstallError, installError, reasonOf } from './install-error';
 
 /** For the zip, and for what it unpacks to. */
 export const LARGEST_PACK_BYTES = 2e9;
@@ -12,6 +12,11 @@ export function assertWithinLimit(bytes: number): void {
 export async function assertRoomFor(bytes: number): Promise<void> {
   const free = await files.freeBytes();
   if (free < bytes) throw installError('noSpace', bytes, free);
+}
+
+/** Turns a write that failed for want of room into advice. Call it before cleaning up, which frees room. */
+export async function explainFullDisk(error: unknown, neededBytes: number): Promise<unknown> {
+  return !(error instanceof InstallError) && (await isDiskFull(error)) ? installError('diskFull', neededBytes) : error;
 }
 
 /** Each system words a full disk in its own way, and iOS in the player's language, so the free space is asked too. */

@@ -3,10 +3,10 @@ import { files } from '@/platform/files';
 import type { PickedFile } from '@/platform/pick-file';
 import { BUNDLE_SCHEMA_VERSION, type Manifest } from '@/schema/manifest';
 import type { BundleSource } from './bundle-source';
-import { hasFault, InstallError, installError } from './install-error';
+import { hasFault, installError } from './install-error';
 import { FILE_TAG, stagingFolder, tagOf, zipPath } from './install-folders';
 import { testOpenContent } from './open-content';
-import { assertRoomFor, assertWithinLimit, isDiskFull } from './space';
+import { assertRoomFor, assertWithinLimit, explainFullDisk } from './space';
 import { unpack } from './unpack';
 
 export interface Progress {
@@ -34,9 +34,9 @@ async function inFolder(
   try {
     return await stage(folder);
   } catch (error) {
-    const ranOutOfSpace = !(error instanceof InstallError) && (await isDiskFull(error));
+    const explained = await explainFullDisk(error, neededBytes);
     if (!isInterruption(error)) await files.remove(folder);
-    throw ranOutOfSpace ? installError('diskFull', neededBytes) : error;
+    throw explained;
   }
 }
 

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
@@ -7,6 +8,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useOpenPack } from '@/data/content/use-catalog';
 import { formatBytes } from '@/data/install/format-bytes';
 import { hasFault } from '@/data/install/install-error';
+import { gameDataBytes } from '@/data/install/install-folders';
 import {
   checkForUpdate,
   dismissOutcome,
@@ -15,7 +17,8 @@ import {
   isBusy,
   type InstallStatus,
 } from '@/data/install/installer';
-import { files } from '@/platform/files';
+import { usePersonalStore } from '@/data/personal/open-personal';
+import { databaseBytes } from '@/platform/sql-connection';
 import type { Manifest } from '@/schema/manifest';
 import { Notice } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -25,15 +28,17 @@ import { Card, Column, Row, Section } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
 
 /** Measured again after each job, since an unfinished download takes room too. */
-function useStorageUsed(busy: boolean, folder: string): string {
+function useStorageUsed(busy: boolean): string {
+  const pack = useOpenPack();
+  const { database } = usePersonalStore();
   const [used, setUsed] = useState('…');
   useEffect(() => {
-    if (!busy)
-      void files
-        .usedBytes()
-        .then(formatBytes, () => 'Unknown')
-        .then(setUsed);
-  }, [busy, folder]);
+    if (busy) return;
+    Promise.all([gameDataBytes(pack), databaseBytes(database)]).then(
+      (sizes) => setUsed(formatBytes(sum(sizes))),
+      () => setUsed('Unknown'),
+    );
+  }, [busy, pack, database]);
   return used;
 }
 
@@ -96,11 +101,11 @@ async function downloadAgain(): Promise<void> {
 }
 
 export function GameDataSection(): ReactNode {
-  const { folder, manifest, installedAt, catalog } = useOpenPack();
+  const { manifest, installedAt, catalog } = useOpenPack();
   const { name, notice, credits } = catalog.pack;
   const status = useAtomValue(installStatusAtom);
   const busy = isBusy(status);
-  const storageUsed = useStorageUsed(busy, folder);
+  const storageUsed = useStorageUsed(busy);
   useEffect(() => dismissOutcome, []);
 
   return (

@@ -66,16 +66,3 @@ export async function remove(path: string): Promise<void> {
     ),
   );
 }
-
-async function bytesUnder(directory: FileSystemDirectoryHandle): Promise<number> {
-  let total = 0;
-  for await (const entry of directory.values()) {
-    const bytes = entry.kind === 'file' ? entry.getFile().then(({ size }) => size) : bytesUnder(entry);
-    total += (await unlessMissing(bytes)) ?? 0;
-  }
-  return total;
-}
-
-export async function usedBytes(): Promise<number> {
-  return bytesUnder(await directoryAt([]));
-}
