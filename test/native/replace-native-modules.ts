@@ -35,7 +35,7 @@ jest.mock('../../node_modules/expo-asset/build/Asset', () => {
   return { Asset };
 });
 
-jest.mock('../../node_modules/expo/src/winter/fetch/ExpoFetchModule', () => ({
+jest.mock('../../node_modules/expo/build/winter/fetch/ExpoFetchModule', () => ({
   ExpoFetchModule: require('./network').fetchModule,
 }));
 
