@@ -5,6 +5,8 @@ import type { Range } from '@/schema/pack-rules';
 /** Long enough that dragging a slider or typing does not rewrite the address at each step. */
 const MIRROR_DELAY_MILLISECONDS = 300;
 
+const MAX_LIST_PIECES = 40;
+
 type RouteParams<Name extends string> = Partial<Record<Name, string>>;
 
 /** The screen's parameters. Of one that is given twice, the first counts. */
@@ -59,4 +61,19 @@ export function useMirrorToRoute<Name extends string>(
     lastRoute.current = ofRoute;
     reportLink();
   }, [ofRoute]);
+}
+
+/** The known items that a comma-separated parameter names, in its order. An id may hold commas itself. */
+export function listParam<Item>(text: string | undefined, itemById: ReadonlyMap<string, Item>, limit: number): Item[] {
+  const pieces = text?.split(',', MAX_LIST_PIECES) ?? [];
+  const items: Item[] = [];
+  for (let start = 0; start < pieces.length && items.length < limit; start++) {
+    for (let end = pieces.length; end > start; end--) {
+      const item = itemById.get(pieces.slice(start, end).join(','));
+      if (item === undefined) continue;
+      items.push(item);
+      start = end - 1;
+    }
+  }
+  return items;
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/not-found';
+export { CatchScreen as default } from '@/features/catch/catch-screen';

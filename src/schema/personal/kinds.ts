@@ -1,3 +1,4 @@
+import * as battle from './battle';
 import * as collection from './collection';
 import * as lookup from './lookup';
 import * as map from './map';
@@ -8,6 +9,11 @@ import * as tiers from './tiers';
 
 /** Every kind that the app stores. A backup is checked against these. */
 export const RECORD_KINDS: RecordKind<unknown>[] = [
+  battle.teamRecords,
+  battle.teamDraftRecords,
+  battle.openTeamPreference,
+  battle.onlyCaughtPreference,
+  battle.catchInputsPreference,
   collection.caughtCreatureRecords,
   collection.caughtFormRecords,
   lookup.growthPreference,

@@ -1,0 +1,39 @@
+import { type Effectiveness, effectivenessOf } from '@/rules/matchups';
+import { EFFECTIVENESS_WORDS } from '@/ui/effectiveness';
+import { formatMultiplier } from '@/ui/format';
+
+export type Side = 'attacking' | 'defending';
+
+export interface Matchup {
+  attacker: string;
+  defender: string;
+  multiplier: number;
+}
+
+const CONSEQUENCES: Record<Effectiveness, string> = {
+  super: 'it counts towards a team’s coverage',
+  effective: 'above normal, but too little to count as coverage',
+  neutral: 'normal damage',
+  resisted: 'less than normal damage',
+  immune: 'no damage at all',
+};
+
+/** One sentence from the point of view of the row's element. The elements are given by name. */
+export function stateMatchup({ attacker, defender, multiplier }: Matchup, side: Side): string {
+  const factor = formatMultiplier(multiplier);
+  return side === 'attacking'
+    ? `${attacker} deals ${factor} to ${defender}`
+    : `${defender} takes ${factor} from ${attacker}`;
+}
+
+export function explainMultiplier(multiplier: number, superEffective: number): string {
+  const effectiveness = effectivenessOf(multiplier, superEffective);
+  return `${EFFECTIVENESS_WORDS[effectiveness]}: ${CONSEQUENCES[effectiveness]}.`;
+}
+
+/** Short enough for a cell; the explanation has the full figure. */
+export function cellText(multiplier: number): string {
+  if (multiplier === 0.5) return '½';
+  if (multiplier === 0.25) return '¼';
+  return String(Number(multiplier.toPrecision(2))).replace(/^0\./, '.');
+}
