@@ -22,7 +22,10 @@ function describeLimit({ limit, chance }: CatchResult): string {
 function describeMissing({ removed, creature, typedRate }: Encounter): [title: string, message: string] {
   if (removed !== null) return [REMOVED_IN_UPDATE, `The ${removed} that you chose is gone. Choose another below.`];
   if (typedRate.trim() !== '') return ['Check the base rate', 'The chance appears once it is a rate from 0 to 1.'];
-  return ['Type a base rate', `This game data has no catch rate for ${creature?.name}. Type one below to see the chance.`];
+  return [
+    'Type a base rate',
+    `This game data has no catch rate for ${creature?.name}. Type one below to see the chance.`,
+  ];
 }
 
 export function CatchAnswer({ encounter }: { encounter: Encounter }): ReactNode {

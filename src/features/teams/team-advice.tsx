@@ -1,0 +1,43 @@
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useCatalog } from '@/data/content/use-catalog';
+import type { TeamMember } from '@/schema/personal/battle';
+import { Column } from '@/ui/layout';
+import { useMirrorToRoute, useRouteParams } from '@/ui/route-params';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { Counters } from './counters';
+import { CoverageDetails } from './coverage-details';
+import { linkedMember, occupantOf } from './members';
+import { type AdviceProps, Suggestions } from './suggestions';
+
+const VIEWS = [
+  { value: 'coverage', label: 'Coverage' },
+  { value: 'suggestions', label: 'Suggestions' },
+  { value: 'counters', label: 'Counters' },
+] as const;
+
+type AdviceView = (typeof VIEWS)[number]['value'];
+
+export const TeamAdvice = memo(function TeamAdvice(advice: AdviceProps): ReactNode {
+  const catalog = useCatalog();
+  const params = useRouteParams<'opponent' | 'form' | 'level'>();
+  const [chosen, choose] = useState<TeamMember | null>(() => linkedMember(params.opponent, params, catalog));
+  const [view, setView] = useState<AdviceView>(chosen ? 'counters' : 'coverage');
+  useMirrorToRoute({ opponent: chosen?.creatureId, form: chosen?.formId, level: chosen?.level });
+  const { attacks, lineup, rules } = advice;
+  const opponent = useMemo(() => chosen && occupantOf(chosen, catalog, attacks).fighter, [chosen, catalog, attacks]);
+  const shown = useDeferredValue<AdviceView | null>(view, null);
+  return (
+    <Column gap="lg">
+      <Segmented label="Advice" options={VIEWS} value={view} onChange={setView} />
+      {shown === 'coverage' &&
+        (lineup.fighters.length > 0 ? (
+          <CoverageDetails fighters={lineup.fighters} rules={rules} />
+        ) : (
+          <Text tone="muted">Fill a slot to see its coverage, or start from Suggestions.</Text>
+        ))}
+      {shown === 'suggestions' && <Suggestions {...advice} />}
+      {shown === 'counters' && <Counters {...advice} opponent={opponent} onChooseOpponent={choose} />}
+    </Column>
+  );
+});

@@ -1,0 +1,84 @@
+import { type ReactNode, useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { useAttackBook, useBattleRules } from '@/data/content/battle';
+import type { AttackBook } from '@/rules/team-roster';
+import type { Fighter } from '@/rules/teams';
+import type { TeamSlots } from '@/schema/personal/battle';
+import { Column } from '@/ui/layout';
+import { ScrollScreen } from '@/ui/screen';
+import { OpenLinkButton } from '@/ui/share-open-link';
+import { SharePreview, useLinkCode } from '@/ui/share-preview';
+import { TwoColumns } from '@/ui/two-columns';
+import { CoverageDetails } from './coverage-details';
+import { CoverageSummary } from './coverage-summary';
+import { memberOf, useLineup } from './members';
+import { SlotEditor } from './slot-editor';
+import { SlotGrid } from './slot-grid';
+import { TeamAdvice } from './team-advice';
+import { SaveBar, TeamBar } from './team-bar';
+import { useAdmission } from './use-admission';
+import { type OpenTeam, useCreateTeam, useOpenTeam } from './use-open-team';
+
+function Builder({ team, attacks }: { team: OpenTeam; attacks: AttackBook }): ReactNode {
+  const rules = useBattleRules();
+  const lineup = useLineup(team.slots, attacks);
+  const { admit, question } = useAdmission(team, lineup);
+  // The slots and the answer follow an edit at once. The advice catches up, which needs its props to hold still.
+  const settled = useDeferredValue(lineup);
+  const latestAdmit = useRef(admit);
+  useLayoutEffect(() => {
+    latestAdmit.current = admit;
+  });
+  const add = useCallback((newcomers: readonly Fighter[]) => latestAdmit.current(newcomers.map(memberOf)), []);
+  return (
+    <TwoColumns>
+      <Column>
+        <TeamBar team={team} />
+        <CoverageSummary fighters={lineup.fighters} attacks={attacks} rules={rules} />
+        <SlotEditor team={team} lineup={lineup} attacks={attacks} />
+        {question}
+      </Column>
+      {rules && attacks.size > 0 && <TeamAdvice lineup={settled} attacks={attacks} rules={rules} onAdd={add} />}
+    </TwoColumns>
+  );
+}
+
+function OwnTeam({ attacks }: { attacks: AttackBook | undefined }): ReactNode {
+  const team = useOpenTeam();
+  return (
+    <ScrollScreen
+      title="Team Builder"
+      parent="/tools"
+      width="wide"
+      actions={<OpenLinkButton />}
+      footer={team.hasChanges && <SaveBar team={team} />}
+    >
+      {attacks && <Builder team={team} attacks={attacks} />}
+    </ScrollScreen>
+  );
+}
+
+function SharedTeam({ slots, attacks }: { slots: TeamSlots; attacks: AttackBook }): ReactNode {
+  const rules = useBattleRules();
+  const { occupants, fighters } = useLineup(slots, attacks);
+  return (
+    <>
+      <Column>
+        {fighters.length > 0 && <CoverageSummary fighters={fighters} attacks={attacks} rules={rules} />}
+        <SlotGrid occupants={occupants} />
+      </Column>
+      {rules && attacks.size > 0 && fighters.length > 0 && <CoverageDetails fighters={fighters} rules={rules} />}
+    </>
+  );
+}
+
+export function TeamsScreen(): ReactNode {
+  const code = useLinkCode();
+  const attacks = useAttackBook();
+  const create = useCreateTeam();
+  if (code === undefined) return <OwnTeam attacks={attacks} />;
+  return (
+    <SharePreview kind="teams" code={code} onSave={create}>
+      {({ slots }) => attacks && <SharedTeam slots={slots} attacks={attacks} />}
+    </SharePreview>
+  );
+}
