@@ -13,11 +13,17 @@ const GROW = { flexGrow: 1 };
 export function CreatureActions({ id, formId }: { id: string; formId: string | undefined }): ReactNode {
   return (
     <Row wrap>
-      <Button label="Catch chance" kind="primary" icon={Target} href={href('/catch', { creature: id })} style={GROW} />
+      <Button
+        label="Catch chance"
+        kind="primary"
+        icon={Target}
+        href={href('/catch', { creature: id, form: formId })}
+        style={GROW}
+      />
       <Button label="Add to team" icon={Swords} href={href('/teams', { add: id, form: formId })} style={GROW} />
       <Button label="Add to tier list" icon={ListOrdered} href={href('/tiers', { add: id })} style={GROW} />
-      <Button label="Compare" icon={Scale} href={href('/compare', { creatures: id })} style={GROW} />
-      <Button label="Best counters" icon={Shield} href={href('/teams', { opponent: id })} style={GROW} />
+      <Button label="Compare" icon={Scale} href={href('/compare', { creatures: id, forms: formId })} style={GROW} />
+      <Button label="Best counters" icon={Shield} href={href('/teams', { opponent: id, form: formId })} style={GROW} />
     </Row>
   );
 }

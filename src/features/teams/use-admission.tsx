@@ -37,6 +37,7 @@ export function useAdmission(team: OpenTeam, { occupants, emptySlots }: Lineup):
     else showToast({ message: 'This game data has no such creature to add.' });
   });
   useEffect(() => {
+    // oxlint-disable-next-line react/set-state-in-effect -- The route is the outside system, and this consumes its request.
     if (params.add) admitLinked(params.add);
   }, [params.add]);
 
