@@ -1,5 +1,6 @@
 import { colord, extend } from 'colord';
 import mixPlugin from 'colord/plugins/mix';
+import sharp from 'sharp';
 
 extend([mixPlugin]);
 
@@ -18,4 +19,8 @@ export function darker(color: string, share = 0.25): string {
 
 export function lighter(color: string, share = 0.4): string {
   return mix(color, '#fffdf2', share);
+}
+
+export function toJpeg(image: string): Promise<Buffer> {
+  return sharp(Buffer.from(image)).jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false }).toBuffer();
 }

@@ -32,6 +32,11 @@ const INLAND = 0.05;
 const HILL_SHARE = 0.24;
 export const TOWN_RADIUS = 0.013;
 
+/** A region's wonder stands just north of its label. */
+export function wonderOf({ u, v }: Site): Point {
+  return { u, v: v - 0.04 };
+}
+
 function splitHabitats(terrain: Terrain, cells: number[], site: Site): Province['habitats'] {
   const takeTop = (from: number[], field: Float32Array, share: number): [top: number[], rest: number[]] => {
     const values = Float32Array.from(from, (cell) => field[cell] ?? 0).sort();
@@ -46,7 +51,7 @@ function splitHabitats(terrain: Terrain, cells: number[], site: Site): Province[
 /** Puts each place on open ground, away from the others and from the region's label at its site. */
 function settle(terrain: Terrain, site: Site, meadow: number[], names: string[], random: Random): Place[] {
   const dryness = (cell: number): number => Math.min(terrain.shore[cell] ?? 0, 0.2) * 0.4;
-  const taken: Point[] = [site];
+  const taken: Point[] = site.wonder ? [site, wonderOf(site)] : [site];
   return names.map((name) => {
     const candidates = Array.from({ length: 60 }, () => random.pick(meadow));
     const room = (cell: number): number => Math.min(0.06, ...taken.map((other) => distance(other, pointOf(cell))));
@@ -111,13 +116,14 @@ export function surveyWorld(world: World, random: Random): Geography {
     const end = course.findIndex((point) => (terrain.shore[cellAt(point)] ?? 0) < -0.01);
     return [end < 0 ? course : course.slice(0, end + 1)];
   });
-  const riverbed = cellsNear(rivers.flat(), 3);
+  const wonders = world.sites.filter(({ wonder }) => wonder).map(wonderOf);
+  const barren = new Set([...cellsNear(rivers.flat(), 3), ...cellsNear(wonders, 15)]);
 
   const provinces = world.sites.flatMap((site, index) =>
     REGIONS.filter(({ id }) => id === site.regionId).map((region): Province => {
       const habitats = splitHabitats(
         terrain,
-        nth(land, index).filter((cell) => !riverbed.has(cell)),
+        nth(land, index).filter((cell) => !barren.has(cell)),
         site,
       );
       const places = settle(terrain, site, habitats.meadow, [...region.towns, ...region.landmarks], random);

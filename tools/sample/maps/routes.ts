@@ -1,5 +1,6 @@
 import createGraph from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
+import { createNoise2D } from 'simplex-noise';
 import type { Random } from '../random';
 import { cellAt, distance, GRID, type Point, pointOf, type Terrain } from './terrain';
 
@@ -10,13 +11,15 @@ export type FindRoute = (from: Point, to: Point) => Point[];
 
 /** Finds winding routes that keep to low ground, and cross water only where they must. */
 export function routeFinder(terrain: Terrain, random: Random): FindRoute {
+  // Without it, routes over flat land would be ruler-straight.
+  const whim = createNoise2D(random.next);
   const graph = createGraph<Point & { effort: number }>();
   for (let row = 0; row < GRID; row += STEP) {
     for (let column = 0; column < GRID; column += STEP) {
       const cell = row * GRID + column;
-      const wading = (terrain.shore[cell] ?? 0) < 0.03 ? 14 : 0;
-      const effort = 1 + wading + (terrain.relief[cell] ?? 0) * 4 + (terrain.growth[cell] ?? 0) * 1.5 + random.next();
-      graph.addNode(cell, { ...pointOf(cell), effort: Math.max(1, effort) });
+      const wading = (terrain.shore[cell] ?? 0) < 0.03 ? 25 : 0;
+      const effort = 1 + wading + (terrain.relief[cell] ?? 0) * 4 + (whim(column / 18, row / 18) + 1) ** 2 * 1.6;
+      graph.addNode(cell, { ...pointOf(cell), effort });
       if (column > 0) graph.addLink(cell, cell - STEP);
       if (row === 0) continue;
       for (const side of [-STEP, 0, STEP]) {

@@ -70,9 +70,12 @@ export function raiseTerrain(world: World, random: Random): Terrain {
       wet += site.lakes * weight;
       if (away < nearest) [nearest, terrain.site[cell]] = [away, index];
     }
-    const nearEdge = Math.max(0, 0.07 - Math.min(u, v, 1 - u, 1 - v)) * 12;
-    const land = 1 - nearest / world.reach + 0.1 + layered(u, v, 9, 5) * 0.34 - nearEdge;
-    const lakeShore = wet / weights > 0.15 && land > 0 ? layered(u, v, 17, 3) + 0.75 - (wet / weights) * 0.58 : 1;
+    const nearEdge = Math.max(0, 0.05 - Math.min(u, v, 1 - u, 1 - v)) * 16;
+    let land = 1.1 - nearest / world.reach - nearEdge;
+    for (const [bayU, bayV, radius] of world.bays)
+      land = Math.min(land, distance(warped, { u: bayU, v: bayV }) / radius - 0.6);
+    land += layered(u, v, 9, 5) * 0.4;
+    const lakeShore = wet / weights > 0.15 && land > 0 ? layered(u, v, 13, 3) + 0.78 - (wet / weights) * 0.6 : 1;
     const shore = Math.min(land, lakeShore);
     terrain.shore[cell] = shore;
     if (shore <= 0) continue;

@@ -1,8 +1,8 @@
+import { flat, flipped, oval, pair, place, puff, stroke, symmetric } from '../paths';
 import { darker } from '../svg';
 import { crest, face, head, headgear, SHEEN } from './head';
 import { back, coatMarks, paw, wing } from './limbs';
 import { MOTIFS } from './motifs';
-import { flat, flipped, oval, pair, place, puff, stroke, symmetric } from './paths';
 import type { Plan } from './walkers';
 
 // Body plans that swim, slide, float or stay put.

@@ -1,6 +1,6 @@
+import { flat, oval, pair, place, puff, stroke, symmetric } from '../paths';
 import { darker, lighter } from '../svg';
 import { fromMotifs, MOTIFS, SPRAYS } from './motifs';
-import { flat, oval, pair, place, puff, stroke, symmetric } from './paths';
 import type { Part, Pen } from './pen';
 
 // A head is about 110 wide and 90 tall, around its origin. Paired parts are drawn for the right side.
@@ -25,7 +25,7 @@ const EYES: Record<string, Part> = {
   cute: (pen) =>
     flat(oval(41, 20, 9, 5.5), '#ff7d9c', 0.55) +
     flat(oval(25, 3, 10.5, 13), pen.ink) +
-    flat('M18 7Q25 11 32 7Q31 14 25 14T18 7Z', pen.accent) +
+    flat('M18 7Q25 11 32 7Q31 14 25 14T18 7Z', pen.accent, 0.55) +
     glint(23, -3, 4.4),
   bold: (pen) =>
     pen.shape(
@@ -91,6 +91,8 @@ const MOUTHS: Record<string, Part> = {
   tusks: (pen) => pen.line('M-24 33Q0 25 24 33', 4) + pair(pen.chip('M14 30Q16 20 23 14Q28 24 25 33Z', IVORY)),
   beak: (pen) =>
     pen.chip(symmetric('M0 9Q10 10 13 18Q6 26 0 34'), '#ffb43c', flat('M-11 19Q0 23 11 19L0 33Z', '#e07f2a')),
+  pony: (pen) =>
+    flat(oval(0, 37, 23, 14), pen.glow) + pair(flat(oval(9, 32, 2.4, 3), pen.ink)) + pen.line('M-8 42Q0 47 8 42', 3),
   wide: (pen) => pen.line('M-30 21Q0 38 30 21', 3.8),
   pout: (pen) => pen.chip(oval(0, 26, 6, 7), TONGUE),
   barbels: (pen) => pair(pen.tube('M16 25C36 20 40 50 62 44', pen.accent, 3)) + pen.line('M-14 25Q0 34 14 25', 3.6),
@@ -229,7 +231,6 @@ const MANES: Record<string, Part> = {
       pen.shadow,
       pair(flat(oval(62, 32, 8, 15), pen.accent)),
     ),
-  halo: (pen) => pen.tube(oval(0, -14, 78), pen.glow, 5),
 };
 
 /** Eyes and mouth. They harden from stage to stage unless the look names its own. */

@@ -1,6 +1,6 @@
+import { flat, oval, pair, place, puff, stroke } from '../paths';
 import { darker } from '../svg';
 import { fromMotifs, MOTIFS, SPRAYS } from './motifs';
-import { flat, oval, pair, place, puff, stroke } from './paths';
 import type { Part, Pen } from './pen';
 
 // Tails and wings grow up and to the right from their origin.
@@ -24,6 +24,7 @@ const TAILS: Record<string, Part> = {
   ringed: (pen) =>
     pen.shape(BRUSH, pen.coat, stroke('M14-14L44 14M8-38L72-22M16-62L72-56M24-86L60-86', darker(pen.coat, 0.65), 11)),
   puff: (pen) => pen.shape(puff(12, -8, 15, 15, 7), pen.belly),
+  scut: (pen) => place({ turn: 48, size: 0.8 }, MOTIFS.leaf(pen)),
   paddle: (pen) =>
     pen.shape('M-6 12C46 26 82-16 66-72C44-50 14-52-8-16Z', pen.accent) +
     pen.shape('M-8 8C30 12 54-14 58-48C38-26 16-22-8-16', pen.coat),

@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
+import { flat, oval, pair, place, puff, stroke, symmetric } from '../paths';
 import { darker } from '../svg';
-import { flat, oval, pair, place, puff, stroke, symmetric } from './paths';
 import type { Part } from './pen';
 
 /** Small emblems, each about 50 tall and standing on its origin. Crests, manes and tails are built from them. */

@@ -1,5 +1,5 @@
+import { flat, stroke } from '../paths';
 import { darker, lighter, mix } from '../svg';
-import { flat, stroke } from './paths';
 
 export type Slot =
   | 'head'

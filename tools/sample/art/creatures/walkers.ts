@@ -1,7 +1,7 @@
+import { flat, flipped, oval, pair, place, puff, stroke, symmetric } from '../paths';
 import { darker } from '../svg';
 import { crest, face, faceMarks, head, headgear, SHEEN } from './head';
 import { back, coatMarks, paw, tail, wing } from './limbs';
-import { flat, flipped, oval, pair, place, puff, stroke, symmetric } from './paths';
 import type { Pen } from './pen';
 
 // Body plans with legs. Each returns its layers from back to front, and stands on about y = 100.

@@ -22,7 +22,7 @@ export function symmetric(half: string): string {
 export function puff(x: number, y: number, rx: number, ry: number, bumps: number): string {
   const at = (step: number, reach: number): string => {
     const angle = (step / bumps) * Math.PI * 2;
-    return `${(x + Math.sin(angle) * rx * reach).toFixed(1)} ${(y - Math.cos(angle) * ry * reach).toFixed(1)}`;
+    return `${(x + Math.sin(angle) * rx * reach).toFixed(2)} ${(y - Math.cos(angle) * ry * reach).toFixed(2)}`;
   };
   const bulge = 1 + 2.9 / bumps;
   const curves = range(bumps).map((step) => `C${at(step + 0.6, bulge)} ${at(step + 1.4, bulge)} ${at(step + 1.5, 1)}`);
@@ -51,9 +51,9 @@ export function pair(...drawing: string[]): string {
 }
 
 export function flat(path: string, color: string, opacity = 1): string {
-  return `<path d="${path}" fill="${color}" opacity="${opacity}"/>`;
+  return `<path d="${path}" fill="${color}" fill-opacity="${opacity}"/>`;
 }
 
-export function stroke(path: string, color: string, width: number): string {
-  return `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}"/>`;
+export function stroke(path: string, color: string, width: number, opacity = 1): string {
+  return `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}" stroke-opacity="${opacity}"/>`;
 }
