@@ -24,8 +24,7 @@ export function ColumnChart({ columns, max, height }: ColumnChartProps): ReactNo
     <View
       aria-hidden
       style={[styles.frame, { height }]}
-      // A screen that is covered measures as 0 on the web.
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
         <View style={[styles.chart, { left: gap / 2 }]}>
