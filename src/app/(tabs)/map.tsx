@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/not-found';
+export { MapScreen as default } from '@/features/map/map-screen';

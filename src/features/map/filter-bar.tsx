@@ -1,0 +1,51 @@
+import { xor } from 'es-toolkit/array';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
+import { MARKER_TYPES, type MarkerType } from '@/schema/map';
+import type { MapSettings } from '@/schema/personal/map';
+import { Chip, ChipStrip } from '@/ui/chip';
+import { formatNumber } from '@/ui/format';
+import { space } from '@/ui/theme';
+import { TYPE_NAMES } from './marker-text';
+import { MarkerIcon } from './pictures';
+import type { MapActions } from './use-map-state';
+
+export interface FilterProps {
+  markers: LayerMarkers;
+  settings: MapSettings;
+  change: MapActions['change'];
+}
+
+/** A toggle for each type that the layer has, with how many of its markers there are to show. */
+export const FilterBar = memo(function FilterBar({ markers, settings, change }: FilterProps): ReactNode {
+  const { search, hideDone } = settings;
+  const { hiddenTypes } = search ?? settings;
+  const types = MARKER_TYPES.filter((type) => markers.byType.has(type));
+  const allShown = !types.some((type) => hiddenTypes.includes(type));
+  const hide = (hidden: MarkerType[]): void =>
+    change(search ? { search: { ...search, hiddenTypes: hidden } } : { hiddenTypes: hidden });
+  return (
+    <View style={styles.bar}>
+      <ChipStrip label="Marker types">
+        <Chip label={allShown ? 'Hide all' : 'Show all'} onPress={() => hide(allShown ? [...MARKER_TYPES] : [])} />
+        {types.map((type) => {
+          const { done = 0, total = 0 } = markers.byType.get(type) ?? {};
+          return (
+            <Chip
+              key={type}
+              label={`${TYPE_NAMES[type].many} ${formatNumber(hideDone ? total - done : total)}`}
+              leading={<MarkerIcon look={type} size={24} />}
+              selected={!hiddenTypes.includes(type)}
+              onPress={() => hide(xor(hiddenTypes, [type]))}
+              onLongPress={() => hide(xor(MARKER_TYPES, [type]))}
+            />
+          );
+        })}
+      </ChipStrip>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ bar: { paddingHorizontal: space.lg, paddingBottom: space.xs } });

@@ -1,0 +1,118 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Layers from 'lucide-react-native/icons/layers';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { entryRefsQuery } from '@/data/content/entries';
+import { useCatalog } from '@/data/content/use-catalog';
+import { useContent } from '@/data/content/use-content';
+import type { Point } from '@/schema/map-index';
+import type { MapTarget } from '@/schema/personal/map';
+import { Button, IconButton } from '@/ui/button';
+import { REMOVED_IN_UPDATE } from '@/ui/entry-link';
+import { Text } from '@/ui/text';
+import { FLOATING_SHADOW, radius, space } from '@/ui/theme';
+import type { FilterProps } from './filter-bar';
+import { formatPoint, formatProgress } from './marker-text';
+
+function ActiveFilter({ name, onClear }: { name: string; onClear: () => void }): ReactNode {
+  return <Button label={name} aria-label={`Clear filter: ${name}`} icon={X} onPress={onClear} style={styles.active} />;
+}
+
+function SearchFilter({ target, onClear }: { target: MapTarget; onClear: () => void }): ReactNode {
+  const refs = useContent(entryRefsQuery, ['entryKey' in target ? [target.entryKey] : []]);
+  const name = 'name' in target ? target.name : refs && (refs.get(target.entryKey)?.name ?? REMOVED_IN_UPDATE);
+  return name !== undefined && <ActiveFilter name={name} onClear={onClear} />;
+}
+
+interface MapControlsProps extends FilterProps {
+  /** The in-game coordinates in the middle of the map. */
+  middle: Point;
+  panelOpen: boolean;
+  onOpen: (sheet: 'layers' | 'progress') => void;
+  onAddPin: () => void;
+  onZoom: (factor: number) => void;
+  /** The list, which takes the place of the map's own buttons. */
+  children: ReactNode;
+}
+
+/** What floats over the map. It fills the room that a panel leaves, and lets touches through. */
+export function MapControls({ markers, settings, change, panelOpen, onOpen, ...props }: MapControlsProps): ReactNode {
+  const { search, regionId, asList } = settings;
+  const { regionById } = useCatalog();
+  const { layer } = markers.index;
+  const total = markers.matching.length;
+  const progress = formatProgress({ done: total - markers.remaining.length, total });
+  const addPin = <IconButton label="Add pin" icon={Flag} onPress={props.onAddPin} style={styles.floating} />;
+  return (
+    <View style={[styles.controls, styles.seeThrough]}>
+      <View style={[styles.top, styles.seeThrough]}>
+        <Button
+          label={layer.name}
+          aria-label={`Map: ${layer.name}`}
+          icon={Layers}
+          onPress={() => onOpen('layers')}
+          style={styles.floating}
+        />
+        <Button
+          label={progress}
+          aria-label={`Progress: ${progress} done`}
+          icon={ListChecks}
+          onPress={() => onOpen('progress')}
+          style={styles.floating}
+        />
+        {asList && addPin}
+        {search && <SearchFilter target={search.target} onClear={() => change({ search: null })} />}
+        {regionId !== null && (
+          <ActiveFilter
+            name={regionById.get(regionId)?.name ?? REMOVED_IN_UPDATE}
+            onClear={() => change({ regionId: null })}
+          />
+        )}
+      </View>
+      {props.children || (
+        <View style={[styles.bottom, styles.seeThrough]}>
+          <Text variant="label" testID="map position" style={styles.position}>
+            {markers.complete && markers.shown.length === 0 ? 'No markers to show' : formatPoint(props.middle)}
+          </Text>
+          <View style={[styles.buttons, styles.seeThrough]}>
+            {!panelOpen && addPin}
+            <IconButton label="Zoom in" icon={Plus} onPress={() => props.onZoom(2)} style={styles.floating} />
+            <IconButton label="Zoom out" icon={Minus} onPress={() => props.onZoom(0.5)} style={styles.floating} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const floating = { boxShadow: FLOATING_SHADOW, pointerEvents: 'auto' } as const;
+
+const styles = StyleSheet.create(({ colors }) => ({
+  // CSS has no box-none, but there a child can take back what its parent gave up.
+  seeThrough: { pointerEvents: 'box-none', _web: { pointerEvents: 'none' } },
+  controls: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
+  top: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.md, paddingBottom: space.sm },
+  bottom: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    padding: space.md,
+    paddingTop: 0,
+  },
+  buttons: { gap: space.sm },
+  floating: { ...floating, backgroundColor: colors.surface },
+  active: { ...floating, backgroundColor: colors.accentSoft },
+  position: {
+    flexShrink: 1,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,138 @@
+import { FlashList } from '@shopify/flash-list';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useCatalog } from '@/data/content/use-catalog';
+import { useDocument } from '@/data/content/use-content';
+import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
+import { useRecords } from '@/data/personal/use-records';
+import { nearestMarkers } from '@/rules/marker-filter';
+import type { Point } from '@/schema/map-index';
+import { type MapPin, mapPinRecords } from '@/schema/personal/map';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { RemovedRow } from '@/ui/entry-link';
+import { formatCount, formatNumber } from '@/ui/format';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { contentWidth, space } from '@/ui/theme';
+import { describeKind, formatPoint } from './marker-text';
+import { MarkerIcon } from './pictures';
+import { useDeletePin } from './pins';
+import { useTick } from './use-tick';
+
+const PAGE_SIZE = 100;
+
+/** A marker's position, or a pin with its id. */
+type Line = number | [id: string, pin: MapPin];
+
+interface MarkerListProps {
+  markers: LayerMarkers;
+  /** The in-game coordinates that the list starts from. */
+  from: Point;
+  onOpenMarker: (position: number) => void;
+  onOpenPin: (id: string, pin: MapPin) => void;
+}
+
+/** The player's pins, then the filtered markers, nearest first: the map's jobs without sight or a pointer. */
+export function MarkerList({ markers, from: { x, y }, onOpenMarker, onOpenPin }: MarkerListProps): ReactNode {
+  const { index, shown, done } = markers;
+  const { regionById } = useCatalog();
+  const layers = useDocument('maps');
+  const pins = useRecords(mapPinRecords);
+  const tick = useTick();
+  const deletePin = useDeletePin();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const lines = useMemo((): Line[] => {
+    // A pin on a map that an update removed has no map of its own, so every list has it.
+    const listed = ({ layerId }: MapPin): boolean =>
+      layerId === index.layer.id || layers?.some(({ id }) => id === layerId) === false;
+    const ownPins = [...pins]
+      .filter(([, pin]) => listed(pin))
+      .sort(([, one], [, other]) => other.createdAt - one.createdAt);
+    return [...ownPins, ...nearestMarkers(index, shown, { x, y }, limit)];
+  }, [index, shown, x, y, limit, pins, layers]);
+
+  const pinRow = (id: string, pin: MapPin): ReactNode => {
+    if (pin.layerId !== index.layer.id) {
+      const remove = <IconButton label="Delete pin" icon={Trash} onPress={() => deletePin(id, pin)} />;
+      return <RemovedRow subtitle={`The map of your pin at ${formatPoint(pin)}. ${pin.note}`} actions={remove} />;
+    }
+    return (
+      <ListRow
+        title={pin.note || 'Pin'}
+        subtitle={`Your pin · ${formatPoint(pin)}`}
+        leading={<MarkerIcon look="pin" size={32} />}
+        onPress={() => onOpenPin(id, pin)}
+      />
+    );
+  };
+  const markerRow = (position: number): ReactNode => {
+    const marker = index.markerAt(position);
+    const isDone = done[position] === 1;
+    const region = regionById.get(marker.regionId ?? '')?.name;
+    return (
+      <ListRow
+        title={marker.name}
+        subtitle={[describeKind(marker), region, formatPoint(marker)].filter(Boolean).join(' · ')}
+        leading={<MarkerIcon look={marker.type} size={32} />}
+        onPress={() => onOpenMarker(position)}
+        actions={
+          <IconButton
+            role="checkbox"
+            aria-checked={isDone}
+            label={`Done: ${marker.name} at ${formatPoint(marker)}`}
+            icon={isDone ? CircleCheck : Circle}
+            kind={isDone ? 'primary' : 'quiet'}
+            onPress={() => tick(marker, !isDone)}
+          />
+        }
+      />
+    );
+  };
+  const more = (): void => setLimit((current) => (current < shown.length ? current + PAGE_SIZE : current));
+  return (
+    <View testID="marker list" style={styles.list}>
+      <FlashList
+        data={lines}
+        keyExtractor={(line) => String(typeof line === 'number' ? line : `pin/${line[0]}`)}
+        getItemType={(line) => typeof line}
+        renderItem={({ item }) => <>{typeof item === 'number' ? markerRow(item) : pinRow(...item)}</>}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={more}
+        ListHeaderComponent={
+          <Text variant="caption" tone="muted" style={styles.note}>
+            {`${formatCount(shown.length, 'marker')}, nearest to ${formatPoint({ x, y })} first`}
+          </Text>
+        }
+        ListFooterComponent={
+          <View style={styles.note}>
+            {shown.length > limit && (
+              <Button label={`Show more (${formatNumber(shown.length - limit)} left)`} onPress={more} />
+            )}
+            {shown.length === 0 && markers.complete && (
+              <EmptyState
+                icon={MapPinOff}
+                title="No markers to show"
+                message={
+                  index.count === 0
+                    ? 'This map has none. You can add pins of your own.'
+                    : 'Turn on a type, clear a filter or choose another map.'
+                }
+              />
+            )}
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, width: '100%', maxWidth: contentWidth.text, alignSelf: 'center', pointerEvents: 'auto' },
+  note: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,153 @@
+import { minBy } from 'es-toolkit/array';
+import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
+import { type CellWindow, MIN_CELL_POINTS } from '@/rules/map-camera';
+import { clusterMarkers } from '@/rules/marker-clusters';
+import type { Positions } from '@/rules/marker-index';
+import type { MapLayer } from '@/schema/map';
+import { cellSide, type Point, toPixel } from '@/schema/map-index';
+import type { MapPin } from '@/schema/personal/map';
+import { mapColors, TOUCH_TARGET } from '@/ui/theme';
+import { clusterPicture, HALO, markerPicture, type Picture, ROUTE_STOP } from './pictures';
+
+/** What a panel can be open for. */
+export interface Selection {
+  kind: 'marker' | 'pin';
+  id: string;
+}
+
+export type SpriteTarget = Selection | { kind: 'cluster'; members: Positions };
+
+export interface SpriteText {
+  value: string;
+  size: number;
+  color: string;
+  /** With a dark edge, for text that has no picture behind it. */
+  outlined?: boolean;
+}
+
+/** Something that is centred on a pixel of the map and keeps its size at every zoom. Later sprites lie on top. */
+export interface Sprite {
+  key: string;
+  pixel: Point;
+  picture?: Picture;
+  text?: SpriteText;
+  opacity?: number;
+  /** What a tap on it means. */
+  target?: SpriteTarget;
+}
+
+/** A walk to draw over the map, in in-game coordinates. */
+export interface MapRoute {
+  /** A jump is fast travel, and is dashed. */
+  legs: { from: Point; to: Point; jump?: boolean }[];
+  /** A tap on a stop with a `markerId` counts as a tap on that marker. */
+  stops: (Point & { label: string; done?: boolean; markerId?: string })[];
+}
+
+export interface Scene {
+  markers: LayerMarkers;
+  /** Of this layer, by id. */
+  pins: ReadonlyMap<string, MapPin>;
+  selection: Selection | null;
+  route?: MapRoute;
+}
+
+const DONE_OPACITY = 0.45;
+const LABEL_SIZE = 13;
+const LABEL_POINTS_PER_LETTER = 7;
+
+/** At most four characters, which is what a cluster has room for. */
+export function formatClusterCount(count: number): string {
+  if (count < 1000) return String(count);
+  if (count < 10_000) return `${Math.floor(count / 100) / 10}k`;
+  return count < 1_000_000 ? `${Math.floor(count / 1000)}k` : `${Math.floor(count / 1_000_000)}M`;
+}
+
+function markerSprite({ index, done }: LayerMarkers, position: number): Sprite {
+  const id = index.idAt(position);
+  return {
+    key: `marker/${id}`,
+    pixel: index.pixelAt(position),
+    picture: markerPicture(index.factAt('type', position)),
+    opacity: done[position] ? DONE_OPACITY : 1,
+    target: { kind: 'marker', id },
+  };
+}
+
+function pinSprite(layer: MapLayer, id: string, pin: MapPin): Sprite {
+  return { key: `pin/${id}`, pixel: toPixel(layer, pin), picture: markerPicture('pin'), target: { kind: 'pin', id } };
+}
+
+/** The chosen marker is drawn even when it is filtered out or inside a cluster. */
+export function selectedSprite({ markers, pins, selection }: Scene): Sprite | undefined {
+  if (!selection) return undefined;
+  const pin = pins.get(selection.id);
+  if (selection.kind === 'pin') return pin && pinSprite(markers.index.layer, selection.id, pin);
+  const position = markers.index.positionOf(selection.id);
+  return position === undefined ? undefined : markerSprite(markers, position);
+}
+
+/** Of labels that would overlap at this level, the one that the pack lists first. */
+function withoutOverlaps(labels: Sprite[], pixelsPerPoint: number): Sprite[] {
+  const halfWidth = (label: Sprite): number => ((label.text?.value.length ?? 0) * LABEL_POINTS_PER_LETTER) / 2;
+  const overlap = (one: Sprite, other: Sprite): boolean =>
+    Math.abs(one.pixel.x - other.pixel.x) < (halfWidth(one) + halfWidth(other)) * pixelsPerPoint &&
+    Math.abs(one.pixel.y - other.pixel.y) < LABEL_SIZE * pixelsPerPoint;
+  const kept: Sprite[] = [];
+  for (const label of labels) if (!kept.some((other) => overlap(label, other))) kept.push(label);
+  return kept;
+}
+
+/** Everything to draw over the tiles of a window. */
+export function spritesFor(scene: Scene, window: CellWindow): Sprite[] {
+  const { index, shown, remaining } = scene.markers;
+  const { layer } = index;
+  const side = cellSide(layer.maxZoom, window.level);
+  const near = ({ pixel }: Sprite): boolean =>
+    pixel.x >= (window.left - 1) * side &&
+    pixel.x <= (window.right + 2) * side &&
+    pixel.y >= (window.top - 1) * side &&
+    pixel.y <= (window.bottom + 2) * side;
+
+  const { markers, clusters } = clusterMarkers(index, shown, remaining, window);
+  const labels = layer.labels.map((label, order): Sprite => ({
+    key: `label/${order}`,
+    pixel: toPixel(layer, label),
+    text: { value: label.name, size: LABEL_SIZE, color: mapColors.paper, outlined: true },
+  }));
+  const stops = (scene.route?.stops ?? []).map((stop, order): Sprite => ({
+    key: `stop/${order}`,
+    pixel: toPixel(layer, stop),
+    picture: ROUTE_STOP,
+    text: { value: stop.label, size: 12, color: mapColors.ink },
+    opacity: stop.done ? DONE_OPACITY : 1,
+    target: stop.markerId === undefined ? undefined : { kind: 'marker', id: stop.markerId },
+  }));
+  const selected = selectedSprite(scene);
+  const things = [
+    ...markers.map(({ position }) => markerSprite(scene.markers, position)),
+    ...clusters.map((cluster): Sprite => ({
+      key: `cluster/${cluster.key}`,
+      pixel: cluster.pixel,
+      picture: clusterPicture(cluster.types),
+      text: { value: formatClusterCount(cluster.remaining), size: 12, color: mapColors.paper },
+      opacity: cluster.remaining > 0 ? 1 : DONE_OPACITY,
+      target: { kind: 'cluster', members: cluster.members },
+    })),
+    ...Array.from(scene.pins, ([id, pin]) => pinSprite(layer, id, pin)).filter(near),
+  ];
+  return [
+    ...withoutOverlaps(labels.filter(near), side / MIN_CELL_POINTS),
+    ...things.filter(({ key }) => key !== selected?.key),
+    ...(selected ? [{ key: 'halo', pixel: selected.pixel, picture: HALO }, selected] : []),
+    // Reversed, so that where stops overlap the earlier one is on top.
+    ...stops.filter(near).reverse(),
+  ];
+}
+
+/** The nearest sprite that a tap on `pixel` reaches; of two that are as near, the one on top. */
+export function spriteAt(sprites: readonly Sprite[], pixel: Point, scale: number): Sprite | undefined {
+  const distance = (sprite: Sprite): number => Math.hypot(sprite.pixel.x - pixel.x, sprite.pixel.y - pixel.y) * scale;
+  const reached = sprites.filter((sprite) => sprite.target && distance(sprite) <= TOUCH_TARGET / 2 + 2);
+  return minBy(reached.reverse(), distance);
+}
