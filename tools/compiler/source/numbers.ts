@@ -16,11 +16,11 @@ const DIGITS: Record<DecimalMark, RegExp> = {
 };
 const MAX_LENGTH = 40;
 
-/** The number that `text` is when written with this decimal mark. `35%` is 0.35, and `1.5x` is 1.5. */
+/** The number that `text` is when written with this decimal mark. `35%` is 0.35, `1.5x` is 1.5, `#007` is 7. */
 export function parseNumber(text: string, mark: DecimalMark): number | undefined {
   if (text.length > MAX_LENGTH) return undefined;
   const narrow = text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
-  const [, sign, body = '', unit] = /^([+\-−–]?) ?[x×]? ?(.*?) ?([%x×]?)$/i.exec(narrow) ?? [];
+  const [, sign, body = '', unit] = /^([+\-−–]?) ?[x×#]? ?(.*?) ?([%x×]?)$/i.exec(narrow) ?? [];
   const digits = body.replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))/g, '');
   if (!DIGITS[mark].test(digits)) return undefined;
   const size = Number(digits.replaceAll(mark === '.' ? ',' : '.', '').replace(',', '.'));

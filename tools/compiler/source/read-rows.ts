@@ -92,7 +92,7 @@ function extraColumn(label: string, toDecimalPoints: boolean): Column<ExtraField
         return keys && { label, keys };
       }
       const isRewritten = toDecimalPoints && typeof cell === 'string';
-      const value = text.read(isRewritten ? cell.replaceAll('.', '').replace(',', '.') : items.join(', '), context);
+      const value = text.read(isRewritten ? cell.replace(/\.| (?=\d)/g, '').replace(',', '.') : items.join(', '), context);
       return value === undefined ? undefined : { label, text: value };
     },
   };

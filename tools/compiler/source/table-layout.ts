@@ -49,6 +49,7 @@ export function layOutTable(grid: Grid, format: TableFormat, log: ProblemLog): T
     return log.error(grid.place, `It has more rows than the limit of ${formatCount(maxRows)}.`);
   }
   matchHeaders(layout, headers, index + 1, log);
+  dropTotalsRow(layout, log);
   return layout;
 }
 
@@ -78,6 +79,16 @@ function readRecords(grid: Grid, headerIndex: number, headers: string[], log: Pr
     }
   }
   return records;
+}
+
+/** A last row that says "Total" and could not be a record. */
+function dropTotalsRow({ format, origin, positions, records }: TableLayout, log: ProblemLog): void {
+  const last = records.at(-1);
+  if (!last?.cells.some((cell) => /^(grand )?(totals?|sum):?$/i.test(String(cell)))) return;
+  const filled = [...positions].filter(([key]) => format.columns[key]?.whenEmpty === undefined);
+  if (filled.every(([, position]) => last.cells[position])) return;
+  log.warn({ file: origin.file, sheet: origin.sheet, row: last.row }, 'This is a row of totals, so it is ignored.');
+  records.pop();
 }
 
 function matchHeaders(layout: TableLayout, headers: string[], row: number, log: ProblemLog): void {
