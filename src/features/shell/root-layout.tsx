@@ -13,7 +13,6 @@ import { Failure, ScreenBoundary } from './failure';
 import { ChosenTheme, SavingMarker } from './personal-effects';
 import { TabBar } from './tab-bar';
 import { useLaunch } from './use-launch';
-import './covered-screens.css';
 
 /** `firstLoad` stands in for every route until a pack is installed; the route, and a link in it, wait beneath. */
 export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
