@@ -60,6 +60,10 @@ export class Realm {
     this.source.addRow('rewards', { entry: entry.key, item: item.key, quantity });
   }
 
+  sells(shop: Entry, item: Entry, price: number, currency: Entry, quantity = 1): void {
+    this.source.addRow('shop_stock', { shop: shop.key, item: item.key, quantity, price, currency: currency.key });
+  }
+
   takes(entry: Entry, item: Entry, quantity = 1): void {
     this.source.addRow('requirements', { entry: entry.key, item: item.key, quantity });
   }

@@ -24,8 +24,3 @@ export function list(text: string): string[] {
 export function slug(name: string): string {
   return kebabCase(deburr(name).replaceAll("'", '').replace('+', 'plus '));
 }
-
-/** `a lantern`, `an anvil`. */
-export function withArticle(noun: string): string {
-  return `${/^[aeiou]/i.test(noun) ? 'an' : 'a'} ${noun}`;
-}

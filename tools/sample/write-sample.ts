@@ -1,16 +1,19 @@
+import { REGIONS } from './lore/regions';
 import { addMaps } from './maps/atlas';
 import type { Geography } from './maps/geography';
+import { markHeist } from './maps/heist-markers';
 import { HEISTS } from './maps/heists';
-import { markHeist, markProvince, type Stock } from './maps/markers';
+import type { Stock } from './maps/loot';
+import { markProvince } from './maps/province-markers';
 import { PackSource } from './pack-source';
-import { MAX_SCALE, Realm, type Entry } from './realm';
+import { MAX_SCALE, Realm } from './realm';
 import { addCurios, addFood, addHomeland, addWardrobe } from './tables/comforts';
 import { addCreatures } from './tables/creatures';
 import { addEggs } from './tables/eggs';
 import { addGear, addRunes } from './tables/equipment';
 import { addMaterials } from './tables/materials';
 import { addCurrencies, addPeople, addShops } from './tables/people';
-import { addCatching, addElements, addRegions } from './tables/setting';
+import { addCatching, addElements, addRegions, type Pods } from './tables/setting';
 import { addCreatureFeats, addLocalLore, addQuests } from './tables/stories';
 import { addTalents, addTitles } from './tables/talents';
 import { Wares } from './tables/wares';
@@ -21,6 +24,9 @@ export interface SampleOptions {
   /** Multiplies the creatures, entries and markers, for benchmarks. */
   scale?: number;
 }
+
+/** From this level on, a region's story ends with the letter that each talent tree's last node asks for. */
+const MENTOR_LEVEL = 38;
 
 const CATEGORIES =
   list(`Creatures, Materials, Gear, Runes, Skills, Traits, Pods, Eggs, Food, Recipes, Wardrobe, Homeland,
@@ -39,7 +45,7 @@ const PACK = {
   categories: CATEGORIES.map((name) => ({ id: name.toLowerCase(), name })),
 };
 
-function fillRealm(realm: Realm, geographies: Geography[], pods: Entry[]): Stock {
+function fillRealm(realm: Realm, geographies: Geography[], pods: Pods): Stock {
   const creatures = addCreatures(realm);
   const materials = addMaterials(realm);
   const currencies = addCurrencies(realm);
@@ -53,6 +59,7 @@ function fillRealm(realm: Realm, geographies: Geography[], pods: Entry[]): Stock
   addCreatureFeats(realm, creatures, currencies.marks);
   const everyone = addPeople(wares, creatures);
   const stock = { realm, wares, materials, currencies, creatures, eggs: addEggs(realm, creatures), pods };
+  const rareEggs = stock.eggs.filter(({ regionId }) => !regionId);
 
   for (const { terrain, provinces } of geographies) {
     for (const province of provinces) {
@@ -69,9 +76,10 @@ function fillRealm(realm: Realm, geographies: Geography[], pods: Entry[]): Stock
       wares.addRecipe(goods.ingot, region, 'Forge', [[goods.ore, 3]]);
       wares.addRecipe(goods.plank, region, 'Workbench', [[goods.log, 2]]);
       wares.addRecipe(goods.cutGem, region, 'Workbench', [[goods.roughGem, 2]]);
-      addShops(wares, { ...locale, pods, currencies, guildSeal: materials.guildSeal }, random);
+      const eggs = rareEggs.filter((_, index) => REGIONS[index % REGIONS.length] === region);
+      addShops(wares, { ...locale, materials, pods: pods.ordinary, eggs, currencies }, random);
       addLocalLore(realm, locale, currencies.marks, random);
-      const finale = region.level >= 38 ? [materials.mentorsLetter] : [];
+      const finale = region.level >= MENTOR_LEVEL ? [materials.mentorsLetter] : [];
       markProvince(stock, terrain, province, people, addQuests(wares, locale, { currencies, finale }, random));
     }
   }

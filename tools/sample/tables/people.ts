@@ -3,7 +3,7 @@ import { nth, type Random } from '../random';
 import type { Entry, Realm } from '../realm';
 import { list, sheet } from '../text';
 import type { Creature } from './creatures';
-import type { Goods } from './materials';
+import type { Materials } from './materials';
 import type { Wares } from './wares';
 
 export interface Person extends Entry {
@@ -68,7 +68,13 @@ export function addCurrencies(realm: Realm): Currencies {
   return {
     coins: add('Coins', 'two-coins', '#f5a524', 'Good in every town in Verrow, and most in Duskmere.', '9,999,999'),
     marks: add('Guild Marks', 'star-medal', '#429bf0', 'Paid for quests, and spent at guild counters.', '9,999'),
-    pearls: add('Dusk Pearls', 'oyster-pearl', '#b06ef0', 'What Duskmere uses for anything that matters.', '9,999'),
+    pearls: add(
+      'Dusk Pearls',
+      'oyster-pearl',
+      '#b06ef0',
+      'Found in the gilded chests of Duskmere. The guild swaps rare eggs for them.',
+      '9,999',
+    ),
     tokens: add('Heist Tokens', 'token', '#e8695f', 'Nobody asks where you got them. Everybody knows.', '999'),
   };
 }
@@ -111,18 +117,20 @@ export function addPeople(wares: Wares, creatures: Creature[]): Map<string, Pers
 interface Market {
   region: Region;
   people: Person[];
-  goods: Goods;
+  /** Those that live here. */
+  creatures: Creature[];
+  materials: Materials;
   pods: Entry[];
-  guildSeal: Entry;
+  eggs: Entry[];
   currencies: Currencies;
 }
 
-export function addShops(
-  wares: Wares,
-  { region, people, goods, pods, guildSeal, currencies }: Market,
-  random: Random,
-): void {
+/** Between them, a region's shops sell whatever of it no recipe makes, so that every item has a source. */
+export function addShops(wares: Wares, market: Market, random: Random): void {
+  const { region, people, creatures, materials, pods, eggs, currencies } = market;
   const { realm } = wares;
+  const { coins, marks, pearls } = currencies;
+  const { crop, cloth, plank } = materials.of(region);
   SHOPS.forEach(({ name, sells, text }, index) => {
     const keeper = nth(people, index);
     const shop = realm.add('shops', `${keeper.town} ${name}`, {
@@ -132,18 +140,25 @@ export function addShops(
       Region: region.key,
       Open: `${random.int(6, 10)}:00 to ${random.int(17, 23)}:00`,
     });
-    const sell = (item: Entry, price: number, currency = currencies.coins, quantity = 1): void =>
-      realm.source.addRow('shop_stock', { shop: shop.key, item: item.key, quantity, price, currency: currency.key });
 
     if (sells === 'materials') {
-      for (const item of [goods.crop, goods.cloth, goods.plank])
-        sell(item, 40 + region.level * 20, currencies.coins, 5);
-      for (const pod of new Set([nth(pods, 0), ...random.sample(pods, 3)])) sell(pod, 50 + pods.indexOf(pod) * 40);
+      const price = 40 + region.level * 20;
+      const sheds = creatures.filter(({ species }) => species.stage < 3).map(({ species }) => species.family.sheds);
+      for (const item of [crop, cloth, plank]) realm.sells(shop, item, price, coins, 5);
+      for (const shed of new Set(sheds)) realm.sells(shop, materials.shed(shed), price * 2, coins);
+      for (const pod of new Set([nth(pods, 0), ...random.sample(pods, 3)])) {
+        realm.sells(shop, pod, 50 + pods.indexOf(pod) * 40, coins);
+      }
     }
-    if (sells === 'runes') sell(guildSeal, 25, currencies.marks);
-    for (const ware of random.sample(wares.from(region, sells), 16)) {
-      if (sells === 'runes') sell(ware, Math.ceil(ware.value / 10), currencies.marks);
-      else sell(ware, ware.value * 2);
+    if (sells === 'runes') {
+      realm.sells(shop, materials.guildSeal, 25, marks);
+      for (const egg of eggs) realm.sells(shop, egg, 20 + region.level, pearls);
+    }
+    const local = wares.from(region, sells);
+    const featured = random.sample(local, 16);
+    for (const ware of local.filter((other) => featured.includes(other) || !wares.hasRecipe(other))) {
+      if (sells === 'runes') realm.sells(shop, ware, Math.ceil(ware.value / 10), marks);
+      else realm.sells(shop, ware, ware.value * 2, coins);
     }
   });
 }

@@ -3,12 +3,13 @@ import { drawPod } from '../art/trinkets';
 import { ELEMENT_IDS, ELEMENTS } from '../lore/elements';
 import { rarityAt, REGIONS } from '../lore/regions';
 import { HEISTS } from '../maps/heists';
+import { nth } from '../random';
 import type { Entry, Realm } from '../realm';
 import { list, sheet, slug } from '../text';
 
 const ACTIVITIES = { Idle: 1, Eating: 1.25, Sleeping: 1.8, Stunned: 1.5, Alert: 0.9, Fighting: 0.8, Fleeing: 0.6 };
 
-// A bonus is `amount activity element`, with `-` for any.
+// A bonus is `amount activity element`, with `-` for any. The guaranteed pod comes last.
 const PODS = sheet(
   ['name', 'multiplier', 'color', 'glyph', 'bonuses', 'description'],
   `
@@ -52,19 +53,24 @@ export function addRegions(realm: Realm): void {
   }
 }
 
-/** Returns the pods that can be bought or found, which the guaranteed one cannot. */
-export function addCatching(realm: Realm): Entry[] {
+export interface Pods {
+  ordinary: Entry[];
+  guaranteed: Entry;
+}
+
+export function addCatching(realm: Realm): Pods {
   const { source } = realm;
   for (const [name, multiplier] of Object.entries(ACTIVITIES)) {
     source.addRow('activities', { id: slug(name), name, multiplier });
   }
-  return PODS.flatMap(({ name, multiplier, color, glyph, bonuses, description }) => {
+  const pods = PODS.map(({ name, multiplier, color, glyph, bonuses, description }) => {
     const icon = source.addFile(`icons/pods/${slug(name)}.svg`, () => drawPod(color, glyph));
     const pod = realm.add('pods', name, { multiplier, guaranteed: multiplier ? '' : 'true', description, icon });
     for (const text of list(bonuses)) {
       const [bonus, activity, element] = text.split(' ').map((word) => (word === '-' ? '' : word));
       source.addRow('pod_bonuses', { pod: pod.id, bonus, activity, element });
     }
-    return multiplier ? [pod] : [];
+    return pod;
   });
+  return { ordinary: pods.slice(0, -1), guaranteed: nth(pods, pods.length - 1) };
 }

@@ -27,7 +27,7 @@ Side; <flower> for a Sweetheart; flower; <giver> has been working up to this for
 Side; The Great <crop> Theft; crop; Every night more goes missing. The tracks look a lot like <creature>.
 Side; Raising the <wood> Roof; log; {A storm|A sneeze|A landing <creature>} took the top off the hall in <town>.
 Side; The Flawless <gem>; roughGem; <giver> has promised a customer something that {may not exist|was lost years ago}.
-Side; Lost near the <landmark>; ; A young <creature> slipped its lead. It answers to {Biscuit|Captain|nothing at all}.
+Side; Lost near the <landmark>; ; Somebody's <creature> has slipped its lead. It answers to {Biscuit|Captain|nothing at all}.
 Side; The <town> Derby; ; Three laps, any mount, no biting. <giver> {has money on you|holds the record}.
 Side; Ghosts of the <landmark>; ; Something wails there after dark. <giver> {is sure that it is only|refuses to believe that it is} <creature>.
 Side; A Portrait for <giver>; ; Keep a wild <creature> still for {one minute|as long as the light lasts}.

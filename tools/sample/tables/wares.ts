@@ -33,7 +33,8 @@ const STATIONS = {
 
 /** Collects the wares of a realm, and the recipes that make them. */
 export class Wares {
-  readonly all: Ware[] = [];
+  private readonly all: Ware[] = [];
+  private readonly craftable = new Set<Entry>();
 
   constructor(readonly realm: Realm) {}
 
@@ -63,8 +64,13 @@ export class Wares {
       Time: `${random.int(1, 6) * 5 + region.level} s`,
       'Taught in': region.key,
     });
+    this.craftable.add(made);
     this.realm.gives(recipe, made);
     for (const [item, quantity] of ingredients) this.realm.takes(recipe, item, quantity);
+  }
+
+  hasRecipe(ware: Ware): boolean {
+    return this.craftable.has(ware);
   }
 
   from(region: Region, ...categories: string[]): Ware[] {

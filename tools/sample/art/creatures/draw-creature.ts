@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import type { Species } from '../../lore/roster';
 import { nth } from '../../random';
+import { flat, oval } from '../paths';
 import { svg } from '../svg';
 import { DRIFTERS } from './drifters';
 import { lookOf } from './looks';
@@ -24,8 +25,9 @@ const RIM =
 async function frame(drawing: string, fill: number): Promise<string> {
   const [reach, unitsPerPixel] = [200, 4];
   const pixels = (reach * 2) / unitsPerPixel;
-  const sketch = svg(pixels, pixels, drawing, `${-reach} ${-reach} ${reach * 2} ${reach * 2}`);
-  const { info } = await sharp(Buffer.from(sketch)).trim().raw().toBuffer({ resolveWithObject: true });
+  const paper = flat(oval(0, 0, reach * 2), '#ffffff');
+  const sketch = svg(pixels, pixels, paper + drawing, `${-reach} ${-reach} ${reach * 2} ${reach * 2}`);
+  const { info } = await sharp(Buffer.from(sketch)).trim({ lineArt: true }).raw().toBuffer({ resolveWithObject: true });
   const side = Math.round((Math.max(info.width, info.height) * unitsPerPixel) / fill);
   const start = (offset = 0, length: number): number => (length / 2 - offset) * unitsPerPixel - reach - side / 2;
   return `${start(info.trimOffsetLeft, info.width)} ${start(info.trimOffsetTop, info.height)} ${side} ${side}`;
@@ -35,8 +37,11 @@ export async function drawCreature(species: Species, formName?: string): Promise
   const pen = new Pen(lookOf(species, formName));
   const plan = PLANS[pen.look.plan];
   if (!plan) throw new Error(`No body plan is called "${pen.look.plan}".`);
-  const layers = plan(pen).join('');
-  const figure = `${pen.definitions()}<g stroke-linejoin="round" stroke-linecap="round">${layers}</g>`;
-  const viewBox = await frame(figure, nth(FILL, species.stage));
-  return Buffer.from(svg(ICON_PIXELS, ICON_PIXELS, `${RIM}<g filter="url(#rim)">${figure}</g>`, viewBox));
+  const figure = `<g stroke-linejoin="round" stroke-linecap="round">${plan(pen).join('')}</g>`;
+  // Clipped layers lie inside the outline, and are most of the cost of a render.
+  const silhouette = figure.replaceAll('<g clip-path', '<g display="none" clip-path');
+  const viewBox = await frame(silhouette, nth(FILL, species.stage));
+  return Buffer.from(
+    svg(ICON_PIXELS, ICON_PIXELS, `${RIM}${pen.definitions()}<g filter="url(#rim)">${figure}</g>`, viewBox),
+  );
 }
