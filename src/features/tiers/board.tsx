@@ -39,8 +39,8 @@ function useMetrics(): BoardMetrics {
   return useMemo(
     () => ({
       margin: space.md,
-      railWidth: Math.round((wide ? 72 : 44) * scale),
-      minTileWidth: Math.round((wide ? 92 : 64) * scale),
+      railWidth: Math.round((wide ? 48 : 20) + 24 * scale),
+      minTileWidth: Math.round((wide ? 40 : 16) + 48 * scale),
     }),
     [wide, scale],
   );

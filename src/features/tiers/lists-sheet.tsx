@@ -8,11 +8,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCatalog } from '@/data/content/use-catalog';
 import { emptyRows } from '@/rules/tiers';
-import { Button, IconButton } from '@/ui/button';
+import { IconButton } from '@/ui/button';
+import { Chip, ChipGroup } from '@/ui/chip';
 import { askForText } from '@/ui/dialogs';
 import { formatNumber } from '@/ui/format';
 import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -36,15 +36,15 @@ export function ListsSheet({ lists, onClose }: { lists: TierLists; onClose: () =
     askForName('Duplicate tier list', freeName(list.name, saved), (name) => lists.create({ ...list, name }));
   return (
     <Sheet title="Your tier lists" onClose={onClose}>
-      <Row wrap>
-        <Button label="New list" icon={Plus} kind="primary" onPress={() => void create()} />
-        <Button
+      <ChipGroup label="List actions">
+        <Chip label="New list" icon={Plus} onPress={() => void create()} />
+        <Chip
           label="Rename"
           icon={Pencil}
           onPress={() => void askForName('Rename tier list', list.name, lists.rename)}
         />
-        {openId !== null && <Button label="Duplicate" icon={Copy} onPress={() => void duplicate()} />}
-      </Row>
+        {openId !== null && <Chip label="Duplicate" icon={Copy} onPress={() => void duplicate()} />}
+      </ChipGroup>
       {saved.length === 0 && <Text tone="muted">Rank a creature and your first list is saved here.</Text>}
       <View style={{ marginHorizontal: -space.lg }}>
         {saved.map((other) => (

@@ -69,7 +69,7 @@ export function Ghost({ creatureId }: { creatureId: string }): ReactNode {
 const styles = StyleSheet.create(({ colors }) => ({
   tile: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center', paddingVertical: space.xs },
   name: { alignSelf: 'stretch', paddingHorizontal: 1, fontSize: textSize(11), lineHeight: textSize(14) },
-  lifted: { opacity: 0.25 },
+  lifted: { ...leaf, opacity: 0.3, backgroundColor: colors.raised },
   ghost: {
     ...leaf,
     top: -GHOST_ICON - space.lg,

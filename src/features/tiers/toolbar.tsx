@@ -34,6 +34,7 @@ export function Toolbar({ lists: { list, editRows }, unrankedCount, onOpenLists 
   const { tiers } = pack.rules;
   const share = useShareLink('tiers');
   const image = useTierImage();
+  const progress = `${formatNumber(creatures.length - unrankedCount)} of ${formatNumber(creatures.length)} ranked`;
   const defaultRows = `The default rows come back: ${tiers.map(({ label }) => label).join(', ')}.`;
 
   const replaceRows = (done: string, next: (rows: TierRow[]) => TierRow[]): void => {
@@ -63,7 +64,11 @@ export function Toolbar({ lists: { list, editRows }, unrankedCount, onOpenLists 
   return (
     <View style={styles.toolbar}>
       <Row wrap spread>
-        <Touchable aria-label={`Your tier lists: ${list.name}`} onPress={onOpenLists} style={styles.switcher}>
+        <Touchable
+          aria-label={`Your tier lists: ${list.name}, ${progress}`}
+          onPress={onOpenLists}
+          style={styles.switcher}
+        >
           <Row gap="xs">
             <Text variant="title" style={styles.name}>
               {list.name}
@@ -71,7 +76,7 @@ export function Toolbar({ lists: { list, editRows }, unrankedCount, onOpenLists 
             <Icon glyph={ChevronDown} tone="muted" />
           </Row>
           <Text variant="label" tone="accentText">
-            {`${formatNumber(creatures.length - unrankedCount)} of ${formatNumber(creatures.length)} ranked`}
+            {progress}
           </Text>
         </Touchable>
         <Button label="Share link" kind="primary" icon={Share2} onPress={() => void share(list)} />
