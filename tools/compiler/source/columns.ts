@@ -13,6 +13,7 @@ export interface CellContext {
   numbers: NumberStyle;
   /** Reports an error at this cell. */
   reject: (message: string) => undefined;
+  warn: (message: string) => undefined;
 }
 
 /** A kind of value. `read` gives undefined for a cell that is wrong. */
@@ -68,13 +69,18 @@ export const dropGroup: Column<string | null> = {
 
 export const imagePath: Column<string> = { holds: 'code', read: (cell) => String(cell).replaceAll('\\', '/') };
 
-function readNumber(cell: Cell, isWhole: boolean, { numbers, reject }: CellContext): number | undefined {
+function readNumber(cell: Cell, isWhole: boolean, { numbers, reject, warn }: CellContext): number | undefined {
   if (cell instanceof SheetNumber) return cell.value;
   // Nearly every number is this plain, and has one reading.
   if (/^-?[1-9]\d*(\.\d\d?)?$/.test(cell)) return Number(cell);
   const [value, other] = readingsOf(cell, isWhole, numbers);
   if (other === undefined) return value ?? reject(`${quote(cell)} is not a number.`);
-  return reject(`${quote(cell)} could be ${value} or ${other}. Set "decimalMark" in pack.json to "." or ",".`);
+  const fix = 'Set "decimalMark" in pack.json to "." or ",".';
+  // The point is the format's own mark, and nobody ends a fraction in 0 without a reason.
+  const isLikelyFraction = !isWhole && !numbers.proven && /\.\d\d[1-9]/.test(cell);
+  if (!isLikelyFraction) return reject(`${quote(cell)} could be ${value} or ${other}. ${fix}`);
+  warn(`${quote(cell)} is read as ${value}, but could be ${other}. ${fix}`);
+  return value;
 }
 
 function numberIn(min: number, max: number, isWhole: boolean): Column<number> {

@@ -3,10 +3,18 @@ import { join, parse } from 'node:path';
 import { formatBytes, LIMITS } from '../limits';
 import { formatPlace, messageOf, quote, type Place, type ProblemLog } from '../problems';
 import { decodeText } from './decode-text';
-import { parseDelimited, type Grid } from './grid';
+import { findHeader, parseDelimited, type Grid } from './grid';
 import type { PackSettings } from './pack-json';
 import { compareText, didYouMean, looseKey, nearest } from './spelling';
-import { ENTRY_TABLE, isBuiltInCategory, TABLE_NAMES, TABLES, type TableName } from './tables';
+import {
+  ENTRY_TABLE,
+  isBuiltInCategory,
+  TABLE_NAMES,
+  requiredKeys,
+  TABLES,
+  type TableFormat,
+  type TableName,
+} from './tables';
 import { parseWorkbook } from './workbook';
 
 /** A table that is there but could not be read has no grid. */
@@ -51,8 +59,23 @@ export async function findTables(
   }
 
   function skip(name: string, place: Place): void {
-    const hint = didYouMean(nearest(name, TABLE_NAMES)) || ' A category of your own belongs in the entries folder.';
+    const advice = place.sheet ? '' : ' A category of your own belongs in the entries folder.';
+    const hint = didYouMean(nearest(name, TABLE_NAMES)) || advice;
     log.warn(place, `${quote(name)} is not a table of the format, so it is ignored.${hint}`);
+  }
+
+  /** A workbook that is named after a table and has one sheet that fits is that table. Otherwise sheet names count. */
+  function addSheets(grids: Grid[], fileTarget: Target | undefined, isInEntries: boolean): void {
+    const sheets = grids.filter((grid) => !grid.place.sheet?.startsWith('_'));
+    const fitting = sheets.filter((grid) => fileTarget && (sheets.length === 1 || fits(grid, formatOf(fileTarget))));
+    for (const grid of sheets) {
+      const sheet = grid.place.sheet ?? '';
+      const isCategory = fits(grid, ENTRY_TABLE) && (isInEntries || !nearest(sheet, TABLE_NAMES, 1));
+      const named = targetOf(sheet, isInEntries && isCategory) ?? (isCategory ? targetOf(sheet, true) : undefined);
+      const target = fitting.length === 1 && fitting.includes(grid) ? fileTarget : named;
+      if (target) add(target, grid.place, grid);
+      else skip(sheet, grid.place);
+    }
   }
 
   for (const file of await listFiles(folder)) {
@@ -64,18 +87,11 @@ export async function findTables(
       const bytes = await readTableFile(folder, file, log);
       const grids = bytes && (await parseWorkbook(bytes, file, log));
       found.hasUnreadableWorkbook ||= !grids;
-      const sheets = (grids ?? []).filter((grid) => !grid.place.sheet?.startsWith('_'));
-      for (const grid of sheets) {
-        const sheet = grid.place.sheet ?? '';
-        const sheetTarget = (sheets.length === 1 ? target : undefined) ?? targetOf(sheet, isInEntries);
-        if (sheetTarget) add(sheetTarget, grid.place, grid);
-        else skip(sheet, grid.place);
-      }
+      addSheets(grids ?? [], target, isInEntries);
     } else if (DELIMITED.includes(extension) && target && !(extension === '.txt' && isInEntries)) {
       const bytes = await readTableFile(folder, file, log);
       const text = bytes && decodeText(bytes, settings?.encoding, { file }, log);
-      const format = 'table' in target ? TABLES[target.table] : ENTRY_TABLE;
-      add(target, { file }, text === undefined ? undefined : parseDelimited(text, format, { file }, log));
+      add(target, { file }, text === undefined ? undefined : parseDelimited(text, formatOf(target), { file }, log));
     } else if (DELIMITED.includes(extension) && extension !== '.txt') {
       skip(name, { file });
     } else if (UNSUPPORTED.includes(extension)) {
@@ -83,6 +99,16 @@ export async function findTables(
     }
   }
   return found;
+}
+
+function formatOf(target: Target): TableFormat {
+  return 'table' in target ? TABLES[target.table] : ENTRY_TABLE;
+}
+
+/** Whether a sheet has the required headers of a format. */
+function fits({ rows }: Grid, format: TableFormat): boolean {
+  const keys = requiredKeys(format);
+  return findHeader(rows, keys).score === keys.length;
 }
 
 /** The files of the pack folder and of its entries folder, without hidden files, lock files and `_drafts`. */

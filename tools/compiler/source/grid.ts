@@ -36,9 +36,9 @@ export function headerKey(header: Cell): string {
   return key === 'colour' ? 'color' : key;
 }
 
-/** The row near the top that names the most of the format's columns. Whatever is above it is a title. */
-export function findHeader(rows: Cell[][], format: TableFormat): { index: number; score: number } {
-  const known = Object.keys(format.columns).map(headerKey);
+/** The row near the top that names the most of these columns. Whatever is above it is a title. */
+export function findHeader(rows: Cell[][], keys: string[]): { index: number; score: number } {
+  const known = keys.map(headerKey);
   const candidates = rows.slice(0, HEADER_SEARCH_ROWS).map((row, index) => {
     const headers = new Set(row.slice(0, LIMITS.columns).map(headerKey));
     return { index, score: known.filter((key) => headers.has(key)).length };
@@ -51,7 +51,8 @@ export function parseDelimited(text: string, format: TableFormat, place: Place, 
   if (/^.{0,20}\0/s.test(text)) return log.error(place, 'This is not CSV text. Save it as "CSV UTF-8".');
   const top = text.slice(0, 100_000).replaceAll('"', '');
   const dialect = maxBy(DIALECTS, ({ delimiter }) => {
-    return findHeader(parse(top, { ...CSV_OPTIONS, delimiter, to: HEADER_SEARCH_ROWS }), format).score;
+    return findHeader(parse(top, { ...CSV_OPTIONS, delimiter, to: HEADER_SEARCH_ROWS }), Object.keys(format.columns))
+      .score;
   });
   const maxLines = LIMITS.rows + HEADER_SEARCH_ROWS;
   try {

@@ -74,13 +74,16 @@ export class IdIndex {
 
   findId(table: string, text: string): Lookup<string> {
     const names = this.tables.get(table);
-    if (!names) return { problem: `${quote(text)} refers to the ${table} table, which this pack does not have.` };
+    if (!names?.exact.size)
+      return { problem: `${quote(text)} refers to the ${table} table, which is missing or empty.` };
     return only(names.find(text), text, () => `is not an id in ${table}.${didYouMean(names.suggest(text))}`);
   }
 
   findEntry(text: string): Lookup<EntryKey> {
     const keys = this.findQualified(text);
     return only(keys.length > 0 ? keys : this.entriesById.find(text), text, () => {
+      const { category } = this.split(text);
+      if (this.tables.get(`${category}:`)?.exact.size === 0) return `refers to the ${category} table, which is empty.`;
       return `is not an entry.${didYouMean(this.suggestEntry(text))}`;
     });
   }

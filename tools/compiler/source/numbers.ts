@@ -42,10 +42,10 @@ function decidingMark(separator: DecimalMark, isWhole: boolean, style: NumberSty
   const { declared, proven, usual } = style;
   if (declared) return declared;
   if (proven === separator) return proven;
+  // Three digits after the separator of a whole number are thousands.
+  if (isWhole && (proven || separator !== usual)) return separator === '.' ? ',' : '.';
   // A stray `1,5` in a comma-separated file is too little to turn its `1.125` into a thousand.
   if (separator === usual) return proven || (isWhole && usual === ',') ? undefined : usual;
-  // Three digits after the separator of a whole number are thousands.
-  if (isWhole) return separator === '.' ? ',' : '.';
   return proven;
 }
 

@@ -1,4 +1,4 @@
-import type { ProblemLog } from '../problems';
+import type { Place, ProblemLog } from '../problems';
 import { formulaProblem, isDash, isPlaceholder, type Cell } from './cell';
 import { entry, listOf, splitList, text, type CellContext, type Column } from './columns';
 import type { IdIndex } from './id-index';
@@ -28,11 +28,13 @@ export function readRows(
   });
   // One context moves from cell to cell, since a large pack has millions.
   let row = 0;
+  const here = (): Place => ({ file: origin.file, sheet: origin.sheet, row, column: context.header });
   const context: CellContext = {
     header: '',
     ids,
     numbers,
-    reject: (message) => log.error({ file: origin.file, sheet: origin.sheet, row, column: context.header }, message),
+    reject: (message) => log.error(here(), message),
+    warn: (message) => log.warn(here(), message),
   };
 
   return layout.records.map((record) => {
@@ -92,7 +94,10 @@ function extraColumn(label: string, toDecimalPoints: boolean): Column<ExtraField
         return keys && { label, keys };
       }
       const isRewritten = toDecimalPoints && typeof cell === 'string';
-      const value = text.read(isRewritten ? cell.replace(/\.| (?=\d)/g, '').replace(',', '.') : items.join(', '), context);
+      const value = text.read(
+        isRewritten ? cell.replace(/\.| (?=\d)/g, '').replace(',', '.') : items.join(', '),
+        context,
+      );
       return value === undefined ? undefined : { label, text: value };
     },
   };

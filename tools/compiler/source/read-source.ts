@@ -56,7 +56,7 @@ export async function readSource(folder: string, log: ProblemLog): Promise<PackS
   const layOut = (grid: Grid | undefined, format: TableFormat): TableLayout | undefined =>
     grid && layOutTable(grid, format, log);
   const idsOf = (layout: TableLayout | undefined, key: string, tables: string[]): string[] => {
-    const isReadable = layout && (layout.positions.has(key) || (layout.records.length === 0 && !layout.format.isRequired));
+    const isReadable = layout && (layout.records.length > 0 ? layout.positions.has(key) : !layout.format.isRequired);
     if (!isReadable) for (const table of tables) ids.markUnreadable(table);
     return layout ? textsAt(layout, layout.positions.get(key)) : [];
   };

@@ -1,12 +1,13 @@
 import { closest, distance } from 'fastest-levenshtein';
 import { quote } from '../problems';
 
-/** What is left of an id, a header or a file name without its letter case, spacing and punctuation between words. */
+/** An id, a header or a file name without its letter case and word breaks. Those in `1-1` count: it is not `11`. */
 export function looseKey(text: string): string {
-  return text
+  const spaced = text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[\s_.\-‐-―]+/g, '');
+    .replace(/[\s_.\-‐-―]+/g, ' ');
+  return spaced.replace(/(?<!\d) | (?!\d)/g, '');
 }
 
 /** The candidate that `text` is most likely a misspelling of. */
@@ -14,7 +15,7 @@ export function nearest(text: string, candidates: readonly string[], maxEdits?: 
   if (candidates.length === 0) return undefined;
   const typed = text.toLowerCase();
   const best = closest(typed, candidates);
-  const allowed = maxEdits ?? Math.max(2, Math.floor(Math.max(typed.length, best.length) * 0.4));
+  const allowed = maxEdits ?? Math.round(Math.max(typed.length, best.length) * 0.4);
   return distance(typed, best.toLowerCase()) <= allowed ? best : undefined;
 }
 

@@ -4,7 +4,7 @@ import type { Cell } from './cell';
 import { findHeader, headerKey, type Grid } from './grid';
 import type { DecimalMark } from './numbers';
 import { didYouMean, labelFor, nearest } from './spelling';
-import { headerOf, type Origin, type TableFormat } from './tables';
+import { headerOf, requiredKeys, type Origin, type TableFormat } from './tables';
 
 /** A grid whose header has been found and matched to the format's columns. */
 export interface TableLayout {
@@ -33,7 +33,7 @@ export function layOutTable(grid: Grid, format: TableFormat, log: ProblemLog): T
     return layout;
   }
 
-  const { index, score } = findHeader(grid.rows, format);
+  const { index, score } = findHeader(grid.rows, Object.keys(format.columns));
   if (score === 0) {
     const expected = requiredKeys(format).map(headerOf).join(', ');
     return log.error({ ...grid.place, row: 1 }, `No header row was found. It must name the columns ${expected}.`);
@@ -55,10 +55,6 @@ export function layOutTable(grid: Grid, format: TableFormat, log: ProblemLog): T
 
 function isBlank(cells: Cell[]): boolean {
   return cells.every((cell) => cell === '');
-}
-
-function requiredKeys({ columns }: TableFormat): string[] {
-  return Object.keys(columns).filter((key) => columns[key]?.whenEmpty === undefined || columns[key].needsHeader);
 }
 
 function readRecords(grid: Grid, headerIndex: number, headers: string[], log: ProblemLog): TableLayout['records'] {

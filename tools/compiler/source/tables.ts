@@ -208,6 +208,10 @@ export type Draft<R> = Partial<R> & RowSource;
 export type Tables = { [Name in TableName]: Row<Name>[] };
 export type DraftTables = { [Name in TableName]: Draft<Row<Name>>[] };
 
+export function requiredKeys({ columns }: TableFormat): string[] {
+  return Object.keys(columns).filter((key) => columns[key]?.whenEmpty === undefined || columns[key].needsHeader);
+}
+
 /** The header that the format gives a column. */
 export function headerOf(key: string): string {
   return key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
