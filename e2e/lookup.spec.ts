@@ -7,7 +7,7 @@ const WIKI_FACTS = '../shared/packs/wiki-facts';
 
 const FORMS_PACK = {
   'pack.json': JSON.stringify({ id: 'forms', name: 'Forms', version: '1' }),
-  'elements.csv': 'id,name\nfire,Fire\n',
+  'elements.csv': 'id,name,color\nfire,Fire,#ff0000\n',
   'creatures.csv': `id,number,name,elements,hp,atk,def,sp_atk,sp_def,spd,evolves_from,motto
 even,1,Evenpaw,fire,80,80,80,80,80,80,,<img src=x onerror=alert(1)>
 mr. mid/2 炎?,2,Middling,fire,80,25,25,25,25,25,even,
@@ -72,7 +72,7 @@ test('player case: a form that overrides only HP moves the figures, and nothing 
   await server.serve({ pack: await buildPack(FORMS_PACK) });
   await reload(page, '/creature/even?level=60');
   const hpBar = async () =>
-    (await shown(page, 'stat-bars').locator('[style*="background-color: rgb"]').first().boundingBox())!.height;
+    (await shown(page, 'stat-bars').locator('[style*="rgb(255, 0, 0)"]').first().boundingBox())!.height;
   const usualBar = await hpBar();
   await page.getByRole('radio', { name: 'Stout' }).click();
   await expect.poll(() => figures(page)).toEqual([375, 165, 165, 165, 165, 165, 151]);

@@ -10,6 +10,8 @@ export interface Collection {
 export interface RecordChange extends Collection {
   ids: readonly string[];
   next: (current: unknown, id: string) => unknown;
+  /** Throws for a value that must not be stored. */
+  check?: (value: unknown) => void;
 }
 
 /** Works from the stored values, not from those in memory, so that another tab's write is built on and not lost. */
@@ -28,6 +30,7 @@ export async function storeChange(transaction: PersonalDatabase, change: RecordC
     const written = results
       .filter(({ value }) => value !== undefined)
       .map(({ id, value }) => ({ packId, kind, id, value: JSON.stringify(value), updatedAt: now }));
+    for (const { value } of results) if (value !== undefined) change.check?.(value);
     if (removed.length > 0) {
       await transaction
         .deleteFrom('records')

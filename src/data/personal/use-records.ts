@@ -44,11 +44,15 @@ export function useRecordWriter<Value>(kind: RecordKind<Value>): RecordWriter<Va
   const store = usePersonalStore();
   const collection = useCollection(kind);
   return useMemo(() => {
+    // One record that breaks its schema would make every later backup impossible to import.
+    const check = (value: unknown): void => {
+      if (!kind.schema.safeParse(value).success) throw new Error(`It does not fit the limits for ${kind.label}.`);
+    };
     const write = (
       ids: readonly string[],
       next: (current: Value | undefined, id: string) => Value | undefined,
     ): Promise<boolean> =>
-      store.write({ ...collection, ids, next: (current, id) => next(current as Value | undefined, id) });
+      store.write({ ...collection, ids, next: (current, id) => next(current as Value | undefined, id), check });
     return {
       put: (id, value) => write([id], () => value),
       putAll: (records) => {
@@ -58,7 +62,7 @@ export function useRecordWriter<Value>(kind: RecordKind<Value>): RecordWriter<Va
       update: (id, next) => write([id], next),
       remove: (ids) => write(ids, () => undefined),
     };
-  }, [store, collection]);
+  }, [store, collection, kind]);
 }
 
 export type SetPreference<Value> = (next: Value | ((current: Value) => Value)) => void;
