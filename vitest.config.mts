@@ -8,6 +8,7 @@ export default defineConfig({
   test: {
     include: ['{src,tools}/**/*.test.ts'],
     exclude: ['**/*.phone.test.ts'],
+    globalSetup: ['test/temp-root.ts'],
     setupFiles: ['test/seed-properties.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
