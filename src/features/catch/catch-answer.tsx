@@ -43,6 +43,7 @@ export function CatchAnswer({ encounter }: { encounter: Encounter }): ReactNode 
     );
   }
   const result = catchResult(attempt, rules);
+  const size = textScale() > 1.6 ? 'title' : 'answer';
   return (
     <Card style={styles.card}>
       <Row spread wrap aria-live="polite" style={styles.figures}>
@@ -50,14 +51,14 @@ export function CatchAnswer({ encounter }: { encounter: Encounter }): ReactNode 
           <Text variant="label" tone="muted">
             Catch chance
           </Text>
-          <Text variant={textScale() > 1.6 ? 'title' : 'answer'} tone="accentText" testID="catch-chance">
+          <Text variant={size} tone="accentText" testID="catch-chance">
             {formatCatchChance(result.chance)}
           </Text>
         </View>
-        <View style={styles.throws}>
+        <View>
           <Text variant="label" tone="muted">{`Throws for ${formatChance(TARGET_CHANCE)}`}</Text>
-          <Text variant="title" testID="catch-throws">
-            {result.throws === null ? 'Never' : formatNumber(result.throws)}
+          <Text variant={size} testID="catch-throws">
+            {result.throws === null ? '∞' : formatNumber(result.throws)}
           </Text>
         </View>
       </Row>
@@ -74,5 +75,4 @@ const styles = StyleSheet.create({
   card: { minHeight: 220, gap: 2 },
   waiting: { justifyContent: 'center' },
   figures: { alignItems: 'flex-start' },
-  throws: { alignItems: 'flex-end' },
 });

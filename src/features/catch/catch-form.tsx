@@ -12,7 +12,7 @@ import { CreatureIcon } from '@/ui/creature-icon';
 import { CreaturePicker } from '@/ui/creature-picker';
 import { EntryIcon, REMOVED_IN_UPDATE } from '@/ui/entry-link';
 import { FormChips } from '@/ui/form-chips';
-import { Card, Fill, Row } from '@/ui/layout';
+import { Card, Row } from '@/ui/layout';
 import { Picker, PickerButton } from '@/ui/picker';
 import { creatureHref } from '@/ui/routes';
 import { Slider } from '@/ui/slider';
@@ -56,15 +56,15 @@ export function CatchForm({ encounter, catching: { pods, activities }, onChange 
   const rateField = creature && <RateField encounter={encounter} onChange={onChange} />;
   return (
     <Card style={styles.card}>
-      <Row>
-        <Fill>
+      <Row wrap>
+        <View style={styles.half}>
           <PickerButton
             label="Creature"
             value={creature?.name ?? REMOVED_IN_UPDATE}
             leading={creature && <CreatureIcon creature={{ ...(form ?? creature), name: creature.name }} size={44} />}
             onPress={() => setPicking('creature')}
           />
-        </Fill>
+        </View>
         {creature && (
           <IconButton
             label={`Open ${creature.name}`}

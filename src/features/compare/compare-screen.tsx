@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useDeferredValue, useState } from 'react';
-import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
 import type { Growth } from '@/rules/stats';
@@ -45,13 +44,10 @@ function Comparison({ growth, sliders }: { growth: Growth | null; sliders?: Reac
         <Column gap="sm">
           {columns.length < MAX_COMPARED && addButton}
           {growth === null && <Text tone="muted">These are base stats: this game data has no formula for levels.</Text>}
-          <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.table}>
-            <Column gap="sm" style={styles.table}>
-              <ColumnHeads columns={columns} onChange={setColumns} />
-              <FigureRows columns={columns} growth={growth} />
-              <MatchupRows columns={columns} level={settledLevel} />
-            </Column>
-          </ScrollView>
+
+          <ColumnHeads columns={columns} onChange={setColumns} />
+          <FigureRows columns={columns} growth={growth} />
+          <MatchupRows columns={columns} level={settledLevel} />
         </Column>
       )}
       {picking && (
@@ -90,7 +86,6 @@ export function CompareScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  table: { flexGrow: 1 },
   sliders: { rowGap: 0 },
   slider: { minWidth: 260 },
 });

@@ -70,7 +70,7 @@ export function FigureRows({ columns, growth }: { columns: readonly Compared[]; 
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingVertical: space.xs },
+const styles = StyleSheet.create(({ colors }) => ({
+  row: { paddingTop: 2, paddingBottom: space.xs, borderBottomWidth: 1, borderColor: colors.background },
   figure: { justifyContent: 'center' },
-});
+}));

@@ -5,13 +5,13 @@ import { textScale } from '@/platform/text-size';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 
-/** Four of these fit across 390 dp. Beyond that the table scrolls sideways. */
-const MIN_COLUMN_WIDTH = 80;
+/** Four of these fit across 320 dp. With larger text, the cells of every row wrap alike. */
+const MIN_COLUMN_WIDTH = 68;
 
 /** On a line of its own, which leaves the whole width to the columns. */
 export function RowLabel({ children }: { children: string }): ReactNode {
   return (
-    <Text variant="label" tone="muted" style={styles.label}>
+    <Text variant="label" tone="muted" center style={styles.label}>
       {children}
     </Text>
   );
@@ -27,6 +27,6 @@ export function Cell({ style, ...props }: ViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   label: { paddingHorizontal: space.md },
-  cells: { flexDirection: 'row', gap: space.xs },
-  cell: { flexGrow: 1, flexBasis: 0, minWidth: MIN_COLUMN_WIDTH * textScale(), width: MIN_COLUMN_WIDTH * textScale() },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_COLUMN_WIDTH * textScale() },
 });

@@ -9,7 +9,7 @@ import { ElementMark } from '@/ui/element';
 import { Card } from '@/ui/layout';
 import { DISPLAY_FONT, radius, space, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { cellText, type Matchup, type Side, stateMatchup } from './explain-matchup';
+import { cellText, type Matchup, nameCell, type Side } from './explain-matchup';
 
 export interface Cell {
   row: Element;
@@ -19,7 +19,6 @@ export interface Cell {
 /** Nine of these and the names fit across 320 dp. A larger chart scrolls sideways beneath its names. */
 const MIN_CELL_WIDTH = 25;
 const NAMES_WIDTH = 54;
-const HEADER_HEIGHT = 32;
 
 export function matchupAt({ row, column }: Cell, side: Side, chart: MatchupChart): Matchup {
   const [attacker, defender] = side === 'attacking' ? [row, column] : [column, row];
@@ -45,7 +44,7 @@ const GridCell = memo(function GridCell(props: GridProps & Cell & { selected: bo
     effectiveness === 'neutral' ? 'neutral' : (`${good ? 'good' : 'bad'}${solid ? 'Solid' : 'Soft'}` as const);
   return (
     <Touchable
-      aria-label={stateMatchup(matchup, side)}
+      aria-label={nameCell(matchup, side)}
       aria-current={selected}
       onPress={() => onSelect({ row, column })}
       style={[styles.cell, styles[look], selected && styles.selected]}
@@ -82,6 +81,9 @@ export const ChartGrid = memo(function ChartGrid({
           <View aria-hidden style={styles.row}>
             {elements.map((element) => (
               <View key={element.id} style={styles.header}>
+                <NativeText numberOfLines={1} style={[styles.nameText, styles.upright]}>
+                  {element.name}
+                </NativeText>
                 <ElementMark element={element} />
               </View>
             ))}
@@ -106,17 +108,28 @@ export const ChartGrid = memo(function ChartGrid({
 });
 
 const scale = Math.max(1, textScale());
+const namesWidth = NAMES_WIDTH * scale;
+const nameHeight = 14 * scale;
+const headerHeight = namesWidth + 30;
 const rowHeight = TOUCH_TARGET + 14 * (scale - 1);
 const column = { flexGrow: 1, width: MIN_CELL_WIDTH * scale, alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create(({ colors }) => ({
   grid: { flexDirection: 'row', paddingRight: space.xs },
-  names: { width: NAMES_WIDTH * scale, paddingTop: HEADER_HEIGHT },
+  names: { width: namesWidth, paddingTop: headerHeight },
   name: { height: rowHeight, alignItems: 'center', justifyContent: 'center' },
   nameText: { maxWidth: '100%', fontFamily: DISPLAY_FONT, fontSize: textSize(11), color: colors.text },
   scrolled: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  header: { ...column, height: HEADER_HEIGHT },
+  header: { ...column, height: headerHeight, justifyContent: 'flex-end', paddingBottom: space.xs },
+  upright: {
+    position: 'absolute',
+    top: (namesWidth - nameHeight) / 2,
+    width: namesWidth,
+    maxWidth: namesWidth,
+    height: nameHeight,
+    transform: [{ rotate: '-90deg' }],
+  },
   cell: { ...column, height: rowHeight, borderWidth: 1, borderColor: colors.surface, borderRadius: radius.sm },
   neutral: {},
   goodSolid: { backgroundColor: colors.good },

@@ -23,8 +23,8 @@ const SIDES = [
 ] as const;
 
 const HINTS: Record<Side, string> = {
-  attacking: 'What each row deals to each column. Tap a cell to have it explained.',
-  defending: 'What each row takes from each column. Tap a cell to have it explained.',
+  attacking: 'Each row attacks each column. Tap a cell for more.',
+  defending: 'Each row is hit by each column. Tap a cell for more.',
 };
 
 function Chart({ chart }: { chart: MatchupChart }): ReactNode {
@@ -50,10 +50,12 @@ function Chart({ chart }: { chart: MatchupChart }): ReactNode {
   const explanation = matchup && (
     <Row>
       <Fill role="status" aria-live="polite" testID="explanation">
-        <Text variant="heading" tone="accentText">
+        <Text variant="name" tone="accentText">
           {stateMatchup(matchup, side)}
         </Text>
-        <Text tone="muted">{explainMultiplier(matchup.multiplier, superEffective)}</Text>
+        <Text variant="caption" tone="muted">
+          {explainMultiplier(matchup.multiplier, superEffective)}
+        </Text>
       </Fill>
       <IconButton label="Close the explanation" icon={X} onPress={() => setCell(null)} />
     </Row>

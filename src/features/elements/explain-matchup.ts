@@ -37,3 +37,10 @@ export function cellText(multiplier: number): string {
   if (multiplier === 0.25) return '¼';
   return String(Number(multiplier.toPrecision(2))).replace(/^0\./, '.');
 }
+
+/** Voice control finds a cell by what it shows, so a rounded figure is part of its name. */
+export function nameCell(matchup: Matchup, side: Side): string {
+  const shown = cellText(matchup.multiplier);
+  const rounded = Number(shown) > 0 && Number(shown) !== matchup.multiplier;
+  return `${stateMatchup(matchup, side)}${rounded ? `, shown as ${shown}` : ''}`;
+}

@@ -5,6 +5,7 @@ import { IconButton } from '@/ui/button';
 import { CreatureIcon } from '@/ui/creature-icon';
 import { ElementMarks } from '@/ui/element';
 import { formatMultiplier } from '@/ui/format';
+import { Column } from '@/ui/layout';
 import { ListRow, type ListRowProps } from '@/ui/list-row';
 import { creatureHref } from '@/ui/routes';
 import { nameOf } from './members';
@@ -32,8 +33,12 @@ export function FighterRow({ fighter, ...props }: { fighter: Fighter } & Partial
   return (
     <ListRow
       title={nameOf(fighter)}
-      leading={<FighterIcon fighter={fighter} />}
-      trailing={<ElementMarks ids={fighter.elements} />}
+      leading={
+        <Column gap="xs" style={{ alignItems: 'center' }}>
+          <FighterIcon fighter={fighter} />
+          <ElementMarks ids={fighter.elements} size={18} />
+        </Column>
+      }
       href={fighterHref(fighter)}
       {...props}
     />

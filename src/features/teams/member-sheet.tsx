@@ -30,7 +30,11 @@ function Attacks({ fighter, learnable }: { fighter: Fighter; learnable: readonly
         return (
           <Row key={attack.elementId} wrap>
             <ElementBadge id={attack.elementId} />
-            <Text variant="caption" tone={known ? 'text' : 'danger'}>{`${attack.skillName}, ${when}`}</Text>
+            <Text
+              variant="caption"
+              tone={known ? 'text' : 'danger'}
+              style={{ flexShrink: 1 }}
+            >{`${attack.skillName}, ${when}`}</Text>
           </Row>
         );
       })}

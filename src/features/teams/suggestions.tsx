@@ -35,8 +35,7 @@ function FillCard({ fill, rank, onAdd }: { fill: TeamFill; rank: number; onAdd: 
   const reasonFor = ({ adds, total }: Newcomer): string => {
     const skills = Object.values(groupBy(adds, ({ hit }) => `skill:${hit.attack.skillId}`));
     const lines = skills.map((hits) => `Adds ${namesOf(hits)} with ${hits[0]?.hit.attack.skillName}`);
-    const strength = `base total ${formatNumber(total)}`;
-    return lines.length > 0 ? `${lines.join('\n')}\nHas ${strength}` : `Adds strength: ${strength}`;
+    return [...lines, `${lines.length > 0 ? 'Base' : 'Adds strength: base'} total ${formatNumber(total)}`].join('\n');
   };
   return (
     <Card flush testID={`fill-${rank}`}>

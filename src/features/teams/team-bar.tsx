@@ -89,9 +89,14 @@ export function SaveBar({ team }: { team: OpenTeam }): ReactNode {
   };
   const isNew = team.name === null;
   return (
-    <Row wrap style={styles.saveBar}>
+    <Row wrap>
       <Button label={isNew ? 'Clear' : 'Discard'} onPress={team.discardChanges} />
-      <Button label={isNew ? 'Save team' : 'Save changes'} kind="primary" onPress={() => void save()} />
+      <Button
+        label={isNew ? 'Save team' : 'Save changes'}
+        kind="primary"
+        onPress={() => void save()}
+        style={styles.save}
+      />
     </Row>
   );
 }
@@ -99,5 +104,5 @@ export function SaveBar({ team }: { team: OpenTeam }): ReactNode {
 const styles = StyleSheet.create({
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale() },
   actions: { flexDirection: 'row' },
-  saveBar: { justifyContent: 'flex-end' },
+  save: { flexGrow: 1 },
 });

@@ -1,9 +1,10 @@
-import { type ReactNode, useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { useAttackBook, useBattleRules } from '@/data/content/battle';
 import type { AttackBook } from '@/rules/team-roster';
 import type { Fighter } from '@/rules/teams';
 import type { TeamSlots } from '@/schema/personal/battle';
 import { Column } from '@/ui/layout';
+import { useRouteParams } from '@/ui/route-params';
 import { ScrollScreen } from '@/ui/screen';
 import { OpenLinkButton } from '@/ui/share-open-link';
 import { SharePreview, useLinkCode } from '@/ui/share-preview';
@@ -16,9 +17,10 @@ import { SlotGrid } from './slot-grid';
 import { TeamAdvice } from './team-advice';
 import { SaveBar, TeamBar } from './team-bar';
 import { useAdmission } from './use-admission';
-import { type OpenTeam, useCreateTeam, useOpenTeam } from './use-open-team';
+import { useCreateTeam, useOpenTeam } from './use-open-team';
 
-function Builder({ team, attacks }: { team: OpenTeam; attacks: AttackBook }): ReactNode {
+function Builder({ attacks }: { attacks: AttackBook }): ReactNode {
+  const team = useOpenTeam();
   const rules = useBattleRules();
   const lineup = useLineup(team.slots, attacks);
   const { admit, question } = useAdmission(team, lineup);
@@ -29,31 +31,25 @@ function Builder({ team, attacks }: { team: OpenTeam; attacks: AttackBook }): Re
     latestAdmit.current = admit;
   });
   const add = useCallback((newcomers: readonly Fighter[]) => latestAdmit.current(newcomers.map(memberOf)), []);
+  // A link that names an opponent came for its counters. The order then holds, so that nothing jumps.
+  const [adviceFirst] = useState(useRouteParams<'opponent'>().opponent !== undefined);
+
+  const editor = (
+    <Column>
+      <TeamBar team={team} />
+      <CoverageSummary fighters={lineup.fighters} attacks={attacks} rules={rules} />
+      <SlotEditor team={team} lineup={lineup} attacks={attacks} />
+      {team.hasChanges && <SaveBar team={team} />}
+      {question}
+    </Column>
+  );
+  if (!rules || attacks.size === 0) return editor;
+  const advice = <TeamAdvice lineup={settled} attacks={attacks} rules={rules} onAdd={add} />;
   return (
     <TwoColumns>
-      <Column>
-        <TeamBar team={team} />
-        <CoverageSummary fighters={lineup.fighters} attacks={attacks} rules={rules} />
-        <SlotEditor team={team} lineup={lineup} attacks={attacks} />
-        {question}
-      </Column>
-      {rules && attacks.size > 0 && <TeamAdvice lineup={settled} attacks={attacks} rules={rules} onAdd={add} />}
+      {adviceFirst ? advice : editor}
+      {adviceFirst ? editor : advice}
     </TwoColumns>
-  );
-}
-
-function OwnTeam({ attacks }: { attacks: AttackBook | undefined }): ReactNode {
-  const team = useOpenTeam();
-  return (
-    <ScrollScreen
-      title="Team Builder"
-      parent="/tools"
-      width="wide"
-      actions={<OpenLinkButton />}
-      footer={team.hasChanges && <SaveBar team={team} />}
-    >
-      {attacks && <Builder team={team} attacks={attacks} />}
-    </ScrollScreen>
   );
 }
 
@@ -75,7 +71,13 @@ export function TeamsScreen(): ReactNode {
   const code = useLinkCode();
   const attacks = useAttackBook();
   const create = useCreateTeam();
-  if (code === undefined) return <OwnTeam attacks={attacks} />;
+  if (code === undefined) {
+    return (
+      <ScrollScreen title="Team Builder" parent="/tools" width="wide" actions={<OpenLinkButton />}>
+        {attacks && <Builder attacks={attacks} />}
+      </ScrollScreen>
+    );
+  }
   return (
     <SharePreview kind="teams" code={code} onSave={create}>
       {({ slots }) => attacks && <SharedTeam slots={slots} attacks={attacks} />}
