@@ -4,3 +4,6 @@ import type { GestureResponderEvent } from 'react-native';
 export function claimLinkPress(_event: GestureResponderEvent): boolean {
   return true;
 }
+
+/** Tells a screen reader that a link leads to where the player is. */
+export const CURRENT_LINK_PROPS: object = { 'aria-selected': true };

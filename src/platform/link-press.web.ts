@@ -7,3 +7,6 @@ export function claimLinkPress(event: GestureResponderEvent): boolean {
   event.preventDefault();
   return true;
 }
+
+/** ARIA does not allow a link to be selected. */
+export const CURRENT_LINK_PROPS: object = { 'aria-current': 'page' };

@@ -7,6 +7,7 @@ import Target from 'lucide-react-native/icons/target';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { CURRENT_LINK_PROPS } from '@/platform/link-press';
 import { textScale } from '@/platform/text-size';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -49,8 +50,7 @@ export function TabBar({ rail }: { rail: boolean }): ReactNode {
             href={tab.path}
             follow={open}
             aria-label={tab.label}
-            accessibilityState={{ selected: active }}
-            {...(active && { 'aria-current': 'page' })}
+            {...(active && CURRENT_LINK_PROPS)}
             style={[styles.tab, !rail && styles.barTab]}
           >
             <View style={[styles.lantern, active && styles.lit]}>
