@@ -9,7 +9,7 @@ const ROOT = join(__dirname, '..');
 export const SAMPLE_PACK = join(ROOT, 'dist/sample');
 
 /** Where tests keep what they build. Emptied at the start of each Jest run. */
-export const SCRATCH = join(ROOT, '.cache/phone-tests');
+export const SCRATCH = join(ROOT, '.cache/test-packs');
 
 /** A pack source: its folder, or its files' contents by name. */
 export type PackSource = string | Record<string, string | Uint8Array>;

@@ -1,3 +1,4 @@
+import { transfer } from 'comlink';
 import type { Files } from './files';
 import { storage } from './storage-client';
 
@@ -10,7 +11,10 @@ export const files: Files = {
 
   async openAppender(path) {
     await storage().openAppender(path);
-    return { write: (bytes) => storage().append(path, bytes), close: () => storage().closeAppender(path) };
+    return {
+      write: (bytes) => storage().append(path, transfer(bytes, [bytes.buffer as ArrayBuffer])),
+      close: () => storage().closeAppender(path),
+    };
   },
 
   async freeBytes() {

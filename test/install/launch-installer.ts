@@ -10,7 +10,8 @@ export async function launchInstaller() {
   // The libraries' own state is not under test, and loading them again for each launch would take most of the run.
   for (const name of [
     'react-native',
-    'kysely', 'jotai',
+    'kysely',
+    'jotai',
     'zod/mini',
     'expo/fetch',
     'expo-file-system',

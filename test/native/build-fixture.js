@@ -2,7 +2,7 @@ const { execFileSync } = require('node:child_process');
 const { rmSync } = require('node:fs');
 
 module.exports = async () => {
-  rmSync('.cache/phone-tests', { recursive: true, force: true });
+  rmSync('.cache/test-packs', { recursive: true, force: true });
   execFileSync(process.execPath, ['--import', 'tsx', 'tools/workspace/main.ts', 'sample', 'fixture'], {
     stdio: 'inherit',
   });

@@ -18,8 +18,9 @@ async function readManifest({ response, read }: Reply): Promise<Manifest> {
   assertOk(response);
   const decoder = new TextDecoder();
   let text = '';
-  for (let bytes = await read(); bytes && text.length <= LONGEST_MANIFEST; bytes = await read()) {
+  for (let bytes = await read(); bytes; bytes = await read()) {
     text += decoder.decode(bytes, { stream: true });
+    if (text.length > LONGEST_MANIFEST) break;
   }
   if (text.trimStart().startsWith('<')) throw installError('webPage');
   if (text.length > LONGEST_MANIFEST) throw installError('badManifest', 'it is far too long');

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop, throttle } from 'es-toolkit/function';
 import { atom, getDefaultStore } from 'jotai';
 import type { OpenPack } from '@/data/content/open-pack';
 import { contentOrigin } from '@/platform/content-origin';
@@ -39,15 +39,7 @@ function source(): BundleSource {
 }
 
 /** A fast link delivers hundreds of pieces a second, far more than are worth drawing. */
-function progressReporter(): (progress: Progress) => void {
-  let last = { step: '', time: 0 };
-  return (progress) => {
-    const time = performance.now();
-    if (progress.step === last.step && time - last.time < PROGRESS_INTERVAL_MS) return;
-    last = { step: progress.step, time };
-    setStatus({ state: 'working', progress });
-  };
-}
+const showProgress = throttle((progress: Progress) => setStatus({ state: 'working', progress }), PROGRESS_INTERVAL_MS);
 
 let running: Promise<void> | null = null;
 
@@ -74,6 +66,7 @@ function run(job: () => Promise<InstallStatus>): Promise<void> {
     .catch(failed)
     .then((outcome) => {
       running = null;
+      showProgress.cancel();
       setStatus(outcome);
     });
   return running;
@@ -98,7 +91,7 @@ async function switchTo(staged: OpenPack, confirm?: ConfirmSwitch): Promise<Inst
 
 async function downloadLatest(confirm?: ConfirmSwitch): Promise<InstallStatus> {
   const from = source();
-  return switchTo(await stageDownload(from, await from.fetchManifest(), progressReporter()), confirm);
+  return switchTo(await stageDownload(from, await from.fetchManifest(), showProgress), confirm);
 }
 
 /** The first load. Does nothing when a pack turns out to be installed. */
@@ -122,7 +115,7 @@ export function installLatest(confirm: ConfirmSwitch): Promise<void> {
 }
 
 export function installFromFile(file: PickedFile, confirm?: ConfirmSwitch): Promise<void> {
-  return run(async () => switchTo(await stageFile(file, progressReporter()), confirm));
+  return run(async () => switchTo(await stageFile(file, showProgress), confirm));
 }
 
 /** Forgets the outcome of the last job, so that a screen does not open on old news. */

@@ -11,8 +11,8 @@ export interface AccessHandle {
   close(): void;
 }
 
-/** How much of a file is in memory at a time. */
-const CHUNK_BYTES = 1 << 20;
+/** All of a file that is in memory at a time. */
+const chunkBuffer = new Uint8Array(1 << 20);
 
 export const packPath = (path: string): string => `${PACKS_DIRECTORY}/${path}`;
 export const unzippedPath = (folder: string, name: string): string =>
@@ -79,16 +79,23 @@ export function writeAll(handle: Pick<AccessHandle, 'write'>, bytes: Uint8Array,
   if (handle.write(bytes, { at }) !== bytes.length) throw new DOMException('The disk is full.', 'QuotaExceededError');
 }
 
+/**
+ * Frees a piece of a stream now, where the browser can. The worker makes so little other garbage that its collector
+ * would let hundreds of megabytes of them pile up.
+ */
+export function free(bytes: Uint8Array): void {
+  (bytes.buffer as Partial<ArrayBuffer>).transfer?.(0);
+}
+
 export function readAt(handle: AccessHandle, at: number, length: number): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(length);
   return bytes.subarray(0, handle.read(bytes, { at }));
 }
 
-/** Each chunk is valid only until the next is asked for. */
+/** Chunks share one buffer: use or copy each before awaiting anything. */
 export function* chunksOf(handle: AccessHandle, start: number, length: number): Generator<Uint8Array<ArrayBuffer>> {
-  const buffer = new Uint8Array(Math.min(length, CHUNK_BYTES));
-  for (let done = 0; done < length; done += buffer.length) {
-    const chunk = buffer.subarray(0, length - done);
+  for (let done = 0; done < length; done += chunkBuffer.length) {
+    const chunk = chunkBuffer.subarray(0, length - done);
     if (handle.read(chunk, { at: start + done }) < chunk.length) throw new Error('The file ends too soon.');
     yield chunk;
   }

@@ -3,6 +3,7 @@ import { PACKS_DIRECTORY } from '../pack-layout';
 import {
   chunksOf,
   directoryAt,
+  free,
   onceReleased,
   openHandle,
   packPath,
@@ -34,10 +35,15 @@ export async function openAppender(path: string): Promise<void> {
   appenders.set(path, await openHandle(packPath(path)));
 }
 
+function appendTo(handle: AccessHandle, bytes: Uint8Array): void {
+  writeAll(handle, bytes, handle.getSize());
+  free(bytes);
+}
+
 export function append(path: string, bytes: Uint8Array): void {
   const handle = appenders.get(path);
   if (!handle) throw new Error(`${path} is not open.`);
-  writeAll(handle, bytes, handle.getSize());
+  appendTo(handle, bytes);
 }
 
 export function closeAppender(path: string): void {
@@ -47,7 +53,7 @@ export function closeAppender(path: string): void {
 
 export function copy(source: Blob, path: string): Promise<void> {
   return withHandle(packPath(path), (handle) =>
-    source.stream().pipeTo(new WritableStream({ write: (bytes) => writeAll(handle, bytes, handle.getSize()) })),
+    source.stream().pipeTo(new WritableStream({ write: (bytes) => appendTo(handle, bytes) })),
   );
 }
 

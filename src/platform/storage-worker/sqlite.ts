@@ -5,6 +5,8 @@ import { installVfs, VFS_NAME } from './vfs';
 // The package's only way to leave out its own storage drivers, which would start more workers.
 Object.assign(globalThis, {
   sqlite3ApiConfig: {
+    // It logs the errors that it also throws.
+    warn: () => {},
     disable: { vfs: { kvvfs: true, opfs: true, 'opfs-vfs': true, 'opfs-sahpool': true, 'opfs-wl': true } },
   },
 });
