@@ -30,15 +30,15 @@ import { Heading, Text } from '@/ui/text';
 /** Measured again after each job, since an unfinished download takes room too. */
 function useStorageUsed(busy: boolean): string {
   const pack = useOpenPack();
-  const { database } = usePersonalStore();
+  const personal = usePersonalStore();
   const [used, setUsed] = useState('…');
   useEffect(() => {
     if (busy) return;
-    Promise.all([gameDataBytes(pack), databaseBytes(database)]).then(
+    Promise.all([gameDataBytes(pack), personal.query(databaseBytes)]).then(
       (sizes) => setUsed(formatBytes(sum(sizes))),
       () => setUsed('Unknown'),
     );
-  }, [busy, pack, database]);
+  }, [busy, pack, personal]);
   return used;
 }
 
