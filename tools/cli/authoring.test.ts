@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { tempFolder, writePackSource } from '@test/pack-source';
 import { expect, it } from 'vitest';
-import { progressLine } from './progress-line';
+import { withProgress } from './progress';
 
 function run(...args) {
   const command = ['--import', 'tsx', join(import.meta.dirname, 'main.ts'), ...args];
@@ -38,15 +38,13 @@ it('tells a wrong pack, a wrong command and a failure apart', () => {
   expect(run('build', source, '--out', join(source, 'pack.json'))).toEqual(ends(3, 'pack.json'));
 });
 
-it('shows each step on one line of a terminal, and clears it', () => {
+it('shows each step on one line of a terminal, and clears it', async () => {
   let screen = '';
-  const progress = progressLine({
-    isTTY: true,
-    write: (text) => (screen = text.startsWith('\r') ? '' : screen + text),
+  const terminal = { isTTY: true, write: (text) => (screen = (screen + text).split('\r\x1b[K').at(-1)) };
+  await withProgress(terminal, async (show) => {
+    show({ step: 'Checking', done: 0, total: 1 });
+    show({ step: 'Zipping', done: 3, total: 8 });
+    expect(screen).toMatch(/^Zipping: 3 of 8 \(\d+ s\)$/);
   });
-  progress.show({ step: 'Reading', done: 0, total: 1 });
-  progress.show({ step: 'Zipping', done: 3, total: 8 });
-  expect(screen).toBe('Zipping: 3 of 8');
-  progress.clear();
   expect(screen).toBe('');
 });

@@ -4,12 +4,11 @@ import { Command } from 'commander';
 import { MANIFEST_FILE } from '@/schema/manifest';
 import { writePack } from '../compiler/build-pack';
 import { readBundle, type PackData } from '../compiler/changes/pack-data';
-import { checkPack } from '../compiler/check-pack';
 import { formatBytes } from '../compiler/limits';
 import { messageOf } from '../compiler/problems';
 import { EXIT_CODES } from './exit-codes';
-import { progressLine } from './progress-line';
-import { reportCheck, withReportOptions, type ReportOptions } from './report';
+import { withProgress } from './progress';
+import { checkAndReport, withReportOptions, type ReportOptions } from './report';
 
 interface BuildOptions extends ReportOptions {
   out: string;
@@ -25,14 +24,11 @@ async function build(folder: string, options: BuildOptions): Promise<void> {
   // Without a listener a signal would skip the 'exit' listener that deletes the half-made bundle.
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(EXIT_CODES.interrupted));
 
-  const progress = progressLine(process.stderr);
   const previous =
     options.previous === undefined ? await earlierBuild(options.out) : await readBundle(options.previous);
-  progress.show({ step: 'Reading the tables', done: 0, total: 1 });
-  const checked = await checkPack(folder, { previous }).finally(progress.clear);
-  const content = reportCheck(checked, options);
+  const content = await checkAndReport(folder, previous, options);
   if (!content) return console.error('Nothing was written.');
-  const { manifest, bundlePath } = await writePack(content, options.out, progress.show).finally(progress.clear);
+  const { manifest, bundlePath } = await withProgress(process.stderr, (show) => writePack(content, options.out, show));
   console.log(`Wrote ${bundlePath} (${formatBytes(manifest.sizeBytes)}) and ${join(options.out, MANIFEST_FILE)}.`);
 }
 

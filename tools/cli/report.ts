@@ -1,10 +1,12 @@
 import type { Command } from 'commander';
 import { listIds, type PackChanges } from '../compiler/changes/compare-packs';
-import type { CheckResult } from '../compiler/check-pack';
+import type { PackData } from '../compiler/changes/pack-data';
+import { checkPack } from '../compiler/check-pack';
 import type { PackContent } from '../compiler/content/compile-content';
 import { formatCount } from '../compiler/limits';
 import { formatProblem } from '../compiler/problems';
 import { EXIT_CODES } from './exit-codes';
+import { withProgress } from './progress';
 
 export interface ReportOptions {
   previous?: string;
@@ -43,8 +45,16 @@ function describeContent({ documents: { catalog }, rows, layers }: PackContent):
   return `${catalog.pack.name} ${catalog.pack.version}: ${counts.join(', ')}.`;
 }
 
-/** Prints a check's result and sets the exit code. Gives the content only when it may be built. */
-export function reportCheck(result: CheckResult, { strict }: ReportOptions): PackContent | undefined {
+/** Checks a pack, prints the result and sets the exit code. Gives the content only when it may be built. */
+export async function checkAndReport(
+  folder: string,
+  previous: PackData | undefined,
+  { strict }: ReportOptions,
+): Promise<PackContent | undefined> {
+  const result = await withProgress(process.stderr, (show) => {
+    show({ step: 'Checking', done: 0, total: 1 });
+    return checkPack(folder, { previous });
+  });
   const { problems, errorCount, content, changes } = result;
   for (const problem of problems) console.error(formatProblem(problem));
   if (changes) console.log(describeChanges(changes));

@@ -28,11 +28,14 @@ export async function stageBundle(
     ...[...content.icons].map(([path, icon]) => ({ image: icon.image, run: () => drawIcon(folder, path, icon) })),
   ];
   let done = 0;
+  const report = (): void => onProgress({ step: 'Converting images', done, total: jobs.length });
+  report();
   await pMap(
     jobs,
     async ({ image, run }) => {
       await run().catch((error) => log.error(image.place, `This image could not be converted: ${messageOf(error)}`));
-      onProgress({ step: 'Converting images', done: ++done, total: jobs.length });
+      done += 1;
+      report();
     },
     { concurrency: 8 },
   );

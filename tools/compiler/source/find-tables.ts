@@ -65,11 +65,15 @@ export async function findTables(
   }
 
   /** A workbook that is named after a table and has one sheet that fits is that table. Otherwise sheet names count. */
-  function addSheets(grids: Grid[], fileTarget: Target | undefined, isInEntries: boolean): void {
+  function addSheets(grids: Grid[], fileName: string, isInEntries: boolean): void {
+    const fileTarget = targetOf(fileName, isInEntries);
     const sheets = grids.filter((grid) => !grid.place.sheet?.startsWith('_'));
     const fitting = sheets.filter((grid) => fileTarget && (sheets.length === 1 || fits(grid, formatOf(fileTarget))));
     for (const grid of sheets) {
-      const sheet = grid.place.sheet ?? '';
+      // A lone "Sheet1", in whatever language, has the name of its file.
+      const sheet = (grid.place.sheet ?? '').replace(/^\p{L}+ ?1$/u, (unnamed) =>
+        sheets.length === 1 ? fileName : unnamed,
+      );
       const isCategory = fits(grid, ENTRY_TABLE) && (isInEntries || !nearest(sheet, TABLE_NAMES, 1));
       const named = targetOf(sheet, isInEntries && isCategory) ?? (isCategory ? targetOf(sheet, true) : undefined);
       const target = fitting.length === 1 && fitting.includes(grid) ? fileTarget : named;
@@ -87,7 +91,7 @@ export async function findTables(
       const bytes = await readTableFile(folder, file, log);
       const grids = bytes && (await parseWorkbook(bytes, file, log));
       found.hasUnreadableWorkbook ||= !grids;
-      addSheets(grids ?? [], target, isInEntries);
+      addSheets(grids ?? [], name, isInEntries);
     } else if (DELIMITED.includes(extension) && target && !(extension === '.txt' && isInEntries)) {
       const bytes = await readTableFile(folder, file, log);
       const text = bytes && decodeText(bytes, settings?.encoding, { file }, log);

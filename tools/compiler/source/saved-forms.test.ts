@@ -156,6 +156,19 @@ describe('a workbook', () => {
     expect(messages).toEqual([expect.stringContaining('game.xlsx, sheet "Notes": warning:')]);
   });
 
+  it('names a category after the file when its one sheet has no name of its own', async () => {
+    const { data } = await read({
+      'creatures.csv': CLEAN,
+      'Runes.xlsx': await workbook({
+        Tabelle1: [
+          ['id', 'name'],
+          ['a', 'A'],
+        ],
+      }),
+    });
+    expect(data.entries.at(-1).key).toBe('runes:a');
+  });
+
   it('uses the saved result of a formula, and refuses one without', async () => {
     const parts = unzipSync(await workbook({ creatures: ROWS }));
     const withCatchRate = (cell) => {
