@@ -40,7 +40,7 @@ const PACK = {
   notice: 'Sample data. Every creature, place and number here is invented, and describes no real game.',
   credits: [
     'Creatures, maps and text: made for this project, under its MIT licence.',
-    'Element and item glyphs: game-icons.net, by Lorc, Delapouite and contributors, CC BY 3.0 (creativecommons.org/licenses/by/3.0), recoloured.',
+    'Glyphs on pods and entries: game-icons.net, by Lorc, Delapouite and contributors, CC BY 3.0 (creativecommons.org/licenses/by/3.0), recoloured.',
   ],
   categories: CATEGORIES.map((name) => ({ id: name.toLowerCase(), name })),
 };

@@ -8,11 +8,6 @@ export function glyphShapes(name: string, color: string): string {
   return glyph.body.replaceAll('currentColor', color);
 }
 
-/** One colour on a transparent ground, for the app to tint. */
-export function drawGlyph(name: string): string {
-  return svg(128, 128, glyphShapes(name, '#ffffff'), '0 0 512 512');
-}
-
 /** A pale glyph on a tinted tile, which reads on light and dark cards alike. */
 export function drawBadge(name: string, color: string): string {
   return svg(

@@ -11,7 +11,7 @@ const CLOTHES = sheet(
 Hat; Head; pointy-hat; {The brim is wide enough for a hatchling|Stays on in all but the worst winds}.
 Hood; Head; hood; {Deep enough to sulk in|Keeps off rain and questions}.
 Mask; Face; domino-mask; {For festivals, officially|Fools nobody and delights everyone}.
-Scarf; Neck; bandana; {Goes round three times|Streams behind you when you glide}.
+Scarf; Neck; wool; {Goes round three times|Streams behind you when you glide}.
 Cloak; Back; cloak; {A blanket by night|Swirls well in doorways}.
 Tunic; Body; shirt; {Has more pockets than it shows|Loose in the throwing arm}.
 Gown; Body; ample-dress; {Hitches up for riding|Made for one dance and kept for life}.
@@ -29,7 +29,7 @@ Chair; 1 × 1; wooden-chair; {Your creature will get to it first|Creaks in a fri
 Table; 2 × 2; table; {Seats six, or one spread-out map|Has one short leg and a wedge to match}.
 Bed; 2 × 3; bed; {Sleeps one tamer and any number of creatures|Hard to leave before noon}.
 Bookcase; 2 × 1; bookshelf; {Shows off the lore that you have found|The top shelf is a favourite perch}.
-Desk; 2 × 1; desk; {Has a drawer that only opens when kicked|For field notes and unanswered letters}.
+Desk; 2 × 1; quill-ink; {Has a drawer that only opens when kicked|For field notes and unanswered letters}.
 Trunk; 1 × 1; chest; {Holds forty stacks|Has been checked for teeth}.
 Fence; 2 × 1; wooden-fence; {More of a suggestion than a barrier|Just the height for leaning on}.
 Planter; 1 × 1; flower-pot; {Grows one herb at a time|Drains well, mostly onto the floor}.
@@ -52,7 +52,7 @@ const DISHES = sheet(
   `
 Pie; crop; pie-slice; Maximum HP; {Travels well, if it gets the chance|The crust is stamped with a paw}.
 Stew; crop; hot-meal; Defence; {Better on the second day|Thick enough to hold the spoon up}.
-Skewer; crop; kebab-spit; Attack; {Charred at the edges, as it should be|Eaten on the move}.
+Skewer; crop; meat; Attack; {Charred at the edges, as it should be|Eaten on the move}.
 Dumplings; crop; dumpling; Stamina; {Sold by the dozen and gone by the corner|Pleated eighteen times each}.
 Preserve; crop; mason-jar; Friendship gain; {Summer, with a lid on|Creatures can hear the jar open}.
 Tea; herb; teapot; Stamina recovery; {Steep for three minutes and no longer|Offered to every guest, twice}.

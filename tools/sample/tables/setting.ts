@@ -1,4 +1,4 @@
-import { drawGlyph } from '../art/glyphs';
+import { drawEmblem } from '../art/emblems';
 import { drawPod } from '../art/trinkets';
 import { ELEMENT_IDS, ELEMENTS } from '../lore/elements';
 import { rarityAt, REGIONS } from '../lore/regions';
@@ -29,8 +29,8 @@ Star Pod; ; #f58fc0; round-star; ; Cut from the fallen star. It has never been k
 
 export function addElements({ source }: Realm): void {
   for (const id of ELEMENT_IDS) {
-    const { name, color, glyph, against } = ELEMENTS[id];
-    const icon = source.addFile(`icons/elements/${id}.svg`, () => drawGlyph(glyph));
+    const { name, color, against } = ELEMENTS[id];
+    const icon = source.addFile(`icons/elements/${id}.svg`, () => drawEmblem(id));
     source.addRow('elements', { id, name, color, icon });
     for (const [defender, multiplier] of Object.entries(against)) {
       source.addRow('matchups', { attacker: id, defender, multiplier });

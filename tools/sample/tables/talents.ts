@@ -26,7 +26,7 @@ export function addTalents(realm: Realm, titles: Entry[], materials: Materials):
     realm.source.addRow('talent_trees', { id: treeId, name: tree.name, description: tree.description });
     const idAt = new Map(tree.talents.map(({ place, name }) => [place, slug(name)]));
 
-    tree.talents.forEach(({ place, after, name, description }, index) => {
+    tree.talents.forEach(({ place, after, name, glyph, description }, index) => {
       const [y = 0, x = 0] = place.split(' ').map(Number);
       const parents = after.split(' ').filter(Boolean);
       const isCapstone = index === tree.talents.length - 1;
@@ -40,7 +40,7 @@ export function addTalents(realm: Realm, titles: Entry[], materials: Materials):
         points: isCapstone ? 3 : Math.max(parents.length, 1),
         link_code: treeIndex * CODES_PER_TREE + index + 1,
         description,
-        icon: realm.badge(tree.glyph, tree.color),
+        icon: realm.badge(glyph, tree.color),
       });
 
       // Deeper rows ask for the goods of harsher regions.
