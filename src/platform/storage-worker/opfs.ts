@@ -79,14 +79,6 @@ export function writeAll(handle: Pick<AccessHandle, 'write'>, bytes: Uint8Array,
   if (handle.write(bytes, { at }) !== bytes.length) throw new DOMException('The disk is full.', 'QuotaExceededError');
 }
 
-/**
- * Frees a piece of a stream now, where the browser can. The worker makes so little other garbage that its collector
- * would let hundreds of megabytes of them pile up.
- */
-export function free(bytes: Uint8Array): void {
-  (bytes.buffer as Partial<ArrayBuffer>).transfer?.(0);
-}
-
 export function readAt(handle: AccessHandle, at: number, length: number): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(length);
   return bytes.subarray(0, handle.read(bytes, { at }));

@@ -3,7 +3,6 @@ import { PACKS_DIRECTORY } from '../pack-layout';
 import {
   chunksOf,
   directoryAt,
-  free,
   onceReleased,
   openHandle,
   packPath,
@@ -35,15 +34,10 @@ export async function openAppender(path: string): Promise<void> {
   appenders.set(path, await openHandle(packPath(path)));
 }
 
-function appendTo(handle: AccessHandle, bytes: Uint8Array): void {
-  writeAll(handle, bytes, handle.getSize());
-  free(bytes);
-}
-
 export function append(path: string, bytes: Uint8Array): void {
   const handle = appenders.get(path);
   if (!handle) throw new Error(`${path} is not open.`);
-  appendTo(handle, bytes);
+  writeAll(handle, bytes, handle.getSize());
 }
 
 export function closeAppender(path: string): void {
@@ -53,7 +47,7 @@ export function closeAppender(path: string): void {
 
 export function copy(source: Blob, path: string): Promise<void> {
   return withHandle(packPath(path), (handle) =>
-    source.stream().pipeTo(new WritableStream({ write: (bytes) => appendTo(handle, bytes) })),
+    source.stream().pipeTo(new WritableStream({ write: (bytes) => writeAll(handle, bytes, handle.getSize()) })),
   );
 }
 
