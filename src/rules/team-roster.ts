@@ -7,7 +7,7 @@ import { type Fighter, fighterOf } from './teams';
 export type AttackBook = ReadonlyMap<string, readonly Attack[]>;
 
 /** A null form stands for the creature's usual one. */
-export type Availability = (creature: Creature, form: Form | null) => boolean;
+type Availability = (creature: Creature, form: Form | null) => boolean;
 
 /** Everyone who could be suggested. A form that would rank the same as an earlier one of its creature is left out. */
 export function rosterOf(

@@ -28,7 +28,7 @@ function Attacks({ fighter, learnable }: { fighter: Fighter; learnable: readonly
         const known = fighter.attacks.includes(attack);
         const when = attack.level === null ? 'level unknown' : `${known ? 'from' : 'not until'} Lv ${attack.level}`;
         return (
-          <Row key={attack.elementId} wrap>
+          <Row key={attack.elementId} wrap testID="attack">
             <ElementBadge id={attack.elementId} />
             <Text
               variant="caption"

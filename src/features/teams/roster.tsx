@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
-import { usePreference, useRecords } from '@/data/personal/use-records';
-import { type AttackBook, type Availability, rosterOf } from '@/rules/team-roster';
+import { useCollection } from '@/data/personal/use-collection';
+import { usePreference } from '@/data/personal/use-records';
+import { type AttackBook, rosterOf } from '@/rules/team-roster';
 import type { Fighter } from '@/rules/teams';
 import { onlyCaughtPreference } from '@/schema/personal/battle';
-import { caughtCreatureRecords, caughtFormRecords } from '@/schema/personal/collection';
 import { Button } from '@/ui/button';
 import { Chip, ChipGroup } from '@/ui/chip';
 import { Card } from '@/ui/layout';
@@ -14,13 +14,11 @@ import { Text } from '@/ui/text';
 export function useRoster(attacks: AttackBook, level: number | null): Fighter[] {
   const { creatures } = useCatalog();
   const [onlyCaught] = usePreference(onlyCaughtPreference);
-  const caughtCreatures = useRecords(caughtCreatureRecords);
-  const caughtForms = useRecords(caughtFormRecords);
-  return useMemo(() => {
-    const isCaught: Availability = (creature, form) =>
-      form ? caughtForms.has(form.id) : caughtCreatures.has(creature.id);
-    return rosterOf(creatures, attacks, level, onlyCaught ? isCaught : undefined);
-  }, [creatures, attacks, level, onlyCaught, caughtCreatures, caughtForms]);
+  const { has } = useCollection();
+  return useMemo(
+    () => rosterOf(creatures, attacks, level, (creature, form) => !onlyCaught || has(creature.id, form?.id)),
+    [creatures, attacks, level, onlyCaught, has],
+  );
 }
 
 export function OnlyCaughtFilter(): ReactNode {
