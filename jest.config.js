@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
+  '@exodus',
   '@gorhom',
   '@shopify',
   'gifted-charts-core',
