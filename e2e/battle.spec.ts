@@ -197,7 +197,7 @@ for (const { name, source, pod, creature } of [
     await reload(page, '/elements');
     const lastCell = page.getByTestId('element-chart').getByRole('button').last();
     await lastCell.click();
-    await expect(lastCell).toBeInViewport();
+    await expect(lastCell).toHaveAttribute('aria-current', 'true');
     await expect(page.getByTestId('explanation')).toContainText('deals');
   });
 }

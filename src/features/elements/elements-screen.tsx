@@ -1,11 +1,10 @@
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
 import { useCatalog } from '@/data/content/use-catalog';
 import type { MatchupChart } from '@/schema/catalog';
-import { IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Fill, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { useRouteParams } from '@/ui/route-params';
 import { ScrollScreen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
@@ -23,8 +22,8 @@ const SIDES = [
 ] as const;
 
 const HINTS: Record<Side, string> = {
-  attacking: 'Each row attacks each column. Tap a cell for more.',
-  defending: 'Each row is hit by each column. Tap a cell for more.',
+  attacking: 'Each row attacks each column',
+  defending: 'Each row is hit by each column',
 };
 
 function Chart({ chart }: { chart: MatchupChart }): ReactNode {
@@ -39,26 +38,21 @@ function Chart({ chart }: { chart: MatchupChart }): ReactNode {
   const grid = (
     <Column gap="sm">
       <Segmented label="Side" options={SIDES} value={side} onChange={setSide} />
-      <Text variant="caption" tone="muted">
-        {HINTS[side]}
-      </Text>
       {drawnSide && <ChartGrid chart={chart} side={drawnSide} selected={cell} onSelect={setCell} />}
     </Column>
   );
   const lookup = <DefenderLookup chart={chart} />;
   const matchup = cell && matchupAt(cell, side, chart);
-  const explanation = matchup && (
-    <Row>
-      <Fill role="status" aria-live="polite" testID="explanation">
-        <Text variant="name" tone="accentText">
-          {stateMatchup(matchup, side)}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {explainMultiplier(matchup.multiplier, superEffective)}
-        </Text>
-      </Fill>
-      <IconButton label="Close the explanation" icon={X} onPress={() => setCell(null)} />
-    </Row>
+  // Always there, or it would appear on top of a cell that was tapped at the bottom of the screen.
+  const explanation = (
+    <View role="status" aria-live="polite" testID="explanation">
+      <Text variant="name" tone={matchup ? 'accentText' : 'text'}>
+        {matchup ? stateMatchup(matchup, side) : HINTS[side]}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {matchup ? explainMultiplier(matchup.multiplier, superEffective) : 'Tap a cell to have it explained.'}
+      </Text>
+    </View>
   );
   return (
     <ScrollScreen {...FRAME} footer={explanation}>

@@ -11,8 +11,8 @@ export interface Matchup {
 }
 
 const CONSEQUENCES: Record<Effectiveness, string> = {
-  super: 'it counts towards a team’s coverage',
-  effective: 'above normal, but too little to count as coverage',
+  super: 'counts as team coverage',
+  effective: 'too little to count as coverage',
   neutral: 'normal damage',
   resisted: 'less than normal damage',
   immune: 'no damage at all',
