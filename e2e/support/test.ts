@@ -29,10 +29,12 @@ interface Fixtures {
   allowConsole: (expected: RegExp) => void;
 }
 
+const SLOW = { timeout: 120_000 };
+
 /** Waits until the pack is installed, the app shows its tabs, and it would open without the server. */
 export async function waitForApp(page: Page): Promise<void> {
-  await expect(page.getByRole('navigation', { name: 'Tabs' })).toBeVisible({ timeout: 120_000 });
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await expect(page.getByRole('navigation', { name: 'Tabs' })).toBeVisible(SLOW);
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), SLOW).toBe('activated');
 }
 
 /** Reloads, or loads another route afresh, once the player's last change is on disk. */
