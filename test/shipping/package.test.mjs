@@ -29,7 +29,7 @@ for (const [name, prepareSource] of Object.entries(SOURCES)) {
     const source = writeSmallPack(join(home, 'my pack'));
 
     await t.test('it brings neither React Native nor another Node', () => {
-      for (const unwanted of ['react-native', 'expo', 'node']) {
+      for (const unwanted of ['react', 'react-native', 'expo', 'node']) {
         assert.equal(existsSync(join(home, 'node_modules', unwanted)), false, unwanted);
       }
     });

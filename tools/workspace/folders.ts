@@ -7,4 +7,5 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const WEB_APP_FOLDER = join(ROOT, 'dist/web');
 export const SAMPLE_PACK_FOLDER = join(ROOT, 'dist/sample');
 export const FIXTURE_FOLDER = join(ROOT, 'dist/fixture');
+export const PHONE_FOLDER = join(ROOT, 'dist/phone');
 export const CLI_FOLDER = join(ROOT, 'dist/cli');

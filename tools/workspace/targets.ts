@@ -4,20 +4,25 @@ import { join } from 'node:path';
 import { MANIFEST_FILE } from '@/schema/manifest';
 import { readManifest } from '../server/site';
 import { buildIfStale, type Target } from './build-if-stale';
-import { CLI_FOLDER, FIXTURE_FOLDER, ROOT, SAMPLE_PACK_FOLDER, WEB_APP_FOLDER } from './folders';
+import { runExpo } from './expo';
+import { CLI_FOLDER, FIXTURE_FOLDER, PHONE_FOLDER, ROOT, SAMPLE_PACK_FOLDER, WEB_APP_FOLDER } from './folders';
 
 // Each builder is imported when it is needed, so that a start with nothing to build is quick.
+
+const APP_INPUTS = [
+  'src/**',
+  '{app.config.ts,babel.config.js,metro.config.js,tsconfig.json,package-lock.json}',
+  '.env*',
+];
+const APP_SETTINGS = Object.entries(process.env)
+  .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+  .sort();
 
 const web: Target = {
   title: 'the web app',
   folder: WEB_APP_FOLDER,
-  inputs: [
-    '{src,public,tools/web}/**',
-    'tools/server/{security-headers,site-layout}.ts',
-    '{app.config.ts,babel.config.js,metro.config.js,tsconfig.json,package-lock.json}',
-    '.env*',
-  ],
-  settings: Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+  inputs: [...APP_INPUTS, '{public,tools/web}/**', 'tools/server/{security-headers,site-layout}.ts'],
+  settings: APP_SETTINGS,
   build: async (folder) => (await import('../web/build-web')).buildWeb(folder),
 };
 
@@ -51,6 +56,18 @@ const fixture: Target = {
   },
 };
 
+/** Hermes bytecode for both phones. It shows that every import resolves there, with no native SDK. */
+const phone: Target = {
+  title: 'the iOS and Android bundles',
+  folder: PHONE_FOLDER,
+  inputs: [...APP_INPUTS, `dist/fixture/${MANIFEST_FILE}`],
+  settings: APP_SETTINGS,
+  async build(folder) {
+    const report = await runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', folder]);
+    console.log(report.match(/^.*\.hbc.*$/gm)?.join('\n'));
+  },
+};
+
 const cli: Target = {
   title: 'the command line',
   folder: CLI_FOLDER,
@@ -58,7 +75,7 @@ const cli: Target = {
   build: async (folder) => (await import('./build-cli')).buildCli(folder),
 };
 
-const TARGETS = new Map(Object.entries({ web, sample, fixture, cli }));
+const TARGETS = new Map(Object.entries({ web, sample, fixture, phone, cli }));
 
 /** Brings the named folders of dist/ up to date, in the order given. */
 export async function buildTargets(names: string[]): Promise<void> {
