@@ -1,10 +1,10 @@
-import { groupBy } from 'es-toolkit/array';
 import type { Catalog } from '@/schema/catalog';
 import type { EntriesTable, EntryField, SearchKeysTable } from '@/schema/content-tables';
-import { entryKey } from '@/schema/entry-key';
+import { type EntryKey, entryKey } from '@/schema/entry-key';
 import { foldWords, wordStarts } from '@/schema/fold';
 import { CATEGORY_SPAN, searchTerm, TEXT_ROW_OFFSET } from '@/schema/search-index';
 import { type Database, insertRows } from './bundle/sqlite';
+import { groupBy } from './collections';
 
 // The words are folded already, so the tokenizer only splits at spaces. With no positions or sizes the index is small,
 // and an index for each prefix length lets a half-typed word be read as one ready list.
@@ -37,38 +37,55 @@ function fieldText({ fields }: EntriesTable): string[] {
   return (JSON.parse(fields) as EntryField[]).flatMap((field) => ('text' in field ? field.text : []));
 }
 
+interface SearchText {
+  key: EntryKey;
+  foldedName: string;
+  /** The terms of the name, joined by spaces. */
+  name: string;
+  /** The terms of the name and of all else that the entry says. */
+  text: string;
+}
+
+function shorterNameFirst({ foldedName: a }: SearchText, { foldedName: b }: SearchText): number {
+  return a.length - b.length || Number(a > b) - Number(a < b);
+}
+
+/** What is indexed of each entry: by category in the catalog's order, and within one by rank. */
+export function searchTexts(catalog: Catalog, entries: EntriesTable[]): SearchText[][] {
+  const facts = creatureFacts(catalog);
+  const byCategory = groupBy(entries, ({ category }) => category);
+  return catalog.categories.map(({ id }) =>
+    (byCategory.get(id) ?? [])
+      .map((entry) => {
+        const nameWords = foldWords(entry.name);
+        const otherWords = foldWords([entry.description, facts.get(entry.key), ...fieldText(entry)].join(' '));
+        return {
+          key: entry.key,
+          foldedName: nameWords.join(' '),
+          name: indexText(nameWords),
+          text: indexText([...nameWords, ...otherWords]),
+        };
+      })
+      .sort(shorterNameFirst),
+  );
+}
+
 /** Lays the index out as `@/schema/search-index` describes. */
 export function writeSearchIndex(database: Database, catalog: Catalog, entries: EntriesTable[]): void {
-  const facts = creatureFacts(catalog);
-  const categoryIndex = new Map(catalog.categories.map(({ id }, index) => [id, index]));
-  const byCategory = groupBy(entries, ({ category }) => categoryIndex.get(category) ?? -1);
   database.exec(TABLES);
-  catalog.categories.forEach((_, index) => {
-    const ranked = (byCategory[index] ?? [])
-      .map((entry) => ({ entry, foldedName: foldWords(entry.name).join(' ') }))
-      .sort(
-        (a, b) =>
-          a.foldedName.length - b.foldedName.length ||
-          Number(a.foldedName > b.foldedName) - Number(a.foldedName < b.foldedName),
-      );
-    const first = index * CATEGORY_SPAN;
+  searchTexts(catalog, entries).forEach((ranked, categoryIndex) => {
+    const first = categoryIndex * CATEGORY_SPAN;
     insertRows<SearchKeysTable>(
       database,
       'searchKeys',
-      ranked.map(({ entry, foldedName }, rank) => ({ id: first + rank, key: entry.key, foldedName })),
+      ranked.map(({ key, foldedName }, rank) => ({ id: first + rank, key, foldedName })),
     );
     // In rising row id, which FTS5 writes quickest.
     insertRows(database, 'search', [
-      ...ranked.map(({ foldedName }, rank) => ({ rowid: first + rank, words: indexText(foldedName.split(' ')) })),
-      ...ranked.map(({ entry }, rank) => ({
-        rowid: first + TEXT_ROW_OFFSET + rank,
-        words: indexText(
-          foldWords([entry.name, entry.description, facts.get(entry.key), ...fieldText(entry)].join(' ')),
-        ),
-      })),
+      ...ranked.map(({ name }, rank) => ({ rowid: first + rank, words: name })),
+      ...ranked.map(({ text }, rank) => ({ rowid: first + TEXT_ROW_OFFSET + rank, words: text })),
     ]);
   });
-  database.exec(
-    `CREATE INDEX searchKeysByName ON searchKeys (foldedName); INSERT INTO search (search) VALUES ('optimize')`,
-  );
+  database.exec('CREATE INDEX searchKeysByName ON searchKeys (foldedName)');
+  database.exec("INSERT INTO search (search) VALUES ('optimize')");
 }
