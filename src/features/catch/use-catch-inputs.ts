@@ -23,7 +23,7 @@ function useLinkedInputs({ pods, activities }: Documents['catching']): CatchInpu
     const linked: CatchInputs = {
       creatureId: target?.id,
       formId: target && (target.forms.find(({ id }) => id === form)?.id ?? null),
-      rate: parseRate(rate ?? '')?.toString(),
+      rate: parseRate(rate ?? '') === null ? undefined : rate,
       hpPercent: integerParam(hp, HP_PERCENT),
       playerLevel: integerParam(playerLevel, pack.rules.catch.level),
       creatureLevel: integerParam(level, pack.rules.catch.level),

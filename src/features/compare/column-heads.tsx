@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
 import { IconButton } from '@/ui/button';
@@ -73,7 +73,7 @@ interface ColumnHeadsProps {
   onChange: (columns: readonly Compared[]) => void;
 }
 
-export function ColumnHeads({ columns, onChange }: ColumnHeadsProps): ReactNode {
+export const ColumnHeads = memo(function ColumnHeads({ columns, onChange }: ColumnHeadsProps): ReactNode {
   return (
     <Cells>
       {columns.map((column, index) => (
@@ -85,7 +85,7 @@ export function ColumnHeads({ columns, onChange }: ColumnHeadsProps): ReactNode 
       ))}
     </Cells>
   );
-}
+});
 
 const styles = StyleSheet.create({
   head: { ...leaf, flexBasis: 'auto', paddingBottom: space.sm },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { textScale } from '@/platform/text-size';
@@ -9,13 +9,13 @@ import { space } from '@/ui/theme';
 const MIN_COLUMN_WIDTH = 68;
 
 /** On a line of its own, which leaves the whole width to the columns. */
-export function RowLabel({ children }: { children: string }): ReactNode {
+export const RowLabel = memo(function RowLabel({ children }: { children: string }): ReactNode {
   return (
     <Text variant="label" tone="muted" center style={styles.label}>
       {children}
     </Text>
   );
-}
+});
 
 export function Cells({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.cells}>{children}</View>;

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import type { Creature, Form } from '@/schema/catalog';
 import { listParam, useRouteParams } from '@/ui/route-params';
@@ -26,12 +26,13 @@ export function useCompared(): [Compared[], (next: readonly Compared[]) => void]
       form: creature.forms.find(({ id }) => id === formIds[index]) ?? null,
     }));
   }, [creatures, forms, creatureById]);
-  return [
-    compared,
-    (next) =>
+  const setCompared = useCallback(
+    (next: readonly Compared[]) =>
       navigation.setParams({
         creatures: next.map(({ creature }) => creature.id).join(',') || undefined,
         forms: next.some(({ form }) => form) ? next.map(({ form }) => form?.id).join(FORM_SEPARATOR) : undefined,
       }),
-  ];
+    [navigation],
+  );
+  return [compared, setCompared];
 }

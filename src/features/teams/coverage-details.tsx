@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit/array';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
@@ -42,18 +42,18 @@ function Bars({ reports, teamSize }: { reports: ElementReport[]; teamSize: numbe
   );
 }
 
-function ElementRow({ elementId, lines }: { elementId: string; lines: string[] }): ReactNode {
+const ElementRow = memo(function ElementRow({ elementId, detail }: { elementId: string; detail: string }): ReactNode {
   const element = useCatalog().elementById.get(elementId);
   if (!element) return null;
   return (
     <ListRow
       title={element.name}
-      subtitle={lines.join('\n')}
+      subtitle={detail}
       leading={<ElementMark element={element} size={32} />}
       href={href('/elements', { defender: elementId })}
     />
   );
-}
+});
 
 export function CoverageDetails({ fighters, rules }: { fighters: readonly Fighter[]; rules: BattleRules }): ReactNode {
   const { elements, sharedWeaknesses } = teamReport(fighters, rules);
@@ -82,9 +82,9 @@ export function CoverageDetails({ fighters, rules }: { fighters: readonly Fighte
           <ElementRow
             key={elementId}
             elementId={elementId}
-            lines={weakMembers.map(
-              ({ member, multiplier }) => `${nameOf(member)} takes ${formatMultiplier(multiplier)}`,
-            )}
+            detail={weakMembers
+              .map(({ member, multiplier }) => `${nameOf(member)} takes ${formatMultiplier(multiplier)}`)
+              .join('\n')}
           />
         )}
       </ListSection>
@@ -98,7 +98,7 @@ export function CoverageDetails({ fighters, rules }: { fighters: readonly Fighte
           <ElementRow
             key={elementId}
             elementId={elementId}
-            lines={hits.map((hit) => `${nameOf(hit.attacker)}: ${describeHit(hit)}`)}
+            detail={hits.map((hit) => `${nameOf(hit.attacker)}: ${describeHit(hit)}`).join('\n')}
           />
         )}
       </ListSection>

@@ -1,5 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
@@ -14,7 +14,7 @@ import { radius, space, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 /** A red chip. It opens what does hit that element. */
-function MissingChip({ elementId }: { elementId: string }): ReactNode {
+const MissingChip = memo(function MissingChip({ elementId }: { elementId: string }): ReactNode {
   const element = useCatalog().elementById.get(elementId);
   if (!element) return null;
   return (
@@ -31,7 +31,7 @@ function MissingChip({ elementId }: { elementId: string }): ReactNode {
       </View>
     </Touchable>
   );
-}
+});
 
 function Message({ title, message }: { title: string; message: string }): ReactNode {
   return (
