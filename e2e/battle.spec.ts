@@ -112,7 +112,7 @@ test('a team is completed from caught creatures and forms, and shared as a link'
   await expect(button(page, 'Slot 1: Fern')).toBeVisible();
   await reload(page);
 
-  await page.getByRole('radio', { name: 'Suggestions' }).click();
+  await page.getByRole('radio', { name: 'Suggest' }).click();
   await expect(page.getByTestId('fill-1')).toContainText('Torch');
   await page.getByRole('checkbox', { name: 'Only caught creatures' }).click();
   await expect(page.getByTestId('fill-1').getByRole('link')).toHaveText([/Brook \(Boiling\)Adds Fire with Splash/]);
@@ -155,7 +155,7 @@ test('player case: against 2× and 0.5× a skill does 1× and does not cover; ag
 
 test('a full team asks who makes room for a counter to an alpha', async ({ page }) => {
   await open(page, '/teams');
-  await page.getByRole('radio', { name: 'Suggestions' }).click();
+  await page.getByRole('radio', { name: 'Suggest' }).click();
   await page.getByTestId('fill-1').getByRole('button', { name: 'Add all 4' }).click();
   await expect(page.getByRole('heading', { name: 'Hits 9 of 9 elements' })).toBeVisible();
   await page.getByRole('radio', { name: 'Counters' }).click();

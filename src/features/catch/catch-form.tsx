@@ -61,7 +61,10 @@ export function CatchForm({ encounter, catching: { pods, activities }, onChange 
           <PickerButton
             label="Creature"
             value={creature?.name ?? REMOVED_IN_UPDATE}
-            leading={creature && <CreatureIcon creature={{ ...(form ?? creature), name: creature.name }} size={44} />}
+            leading={
+              creature &&
+              textScale() < 1.6 && <CreatureIcon creature={{ ...(form ?? creature), name: creature.name }} size={44} />
+            }
             onPress={() => setPicking('creature')}
           />
         </View>

@@ -12,7 +12,7 @@ import { type AdviceProps, Suggestions } from './suggestions';
 
 const VIEWS = [
   { value: 'coverage', label: 'Coverage' },
-  { value: 'suggestions', label: 'Suggestions' },
+  { value: 'suggestions', label: 'Suggest' },
   { value: 'counters', label: 'Counters' },
 ] as const;
 
@@ -34,7 +34,7 @@ export const TeamAdvice = memo(function TeamAdvice(advice: AdviceProps): ReactNo
         (lineup.fighters.length > 0 ? (
           <CoverageDetails fighters={lineup.fighters} rules={rules} />
         ) : (
-          <Text tone="muted">Fill a slot to see its coverage, or start from Suggestions.</Text>
+          <Text tone="muted">Fill a slot to see its coverage, or let Suggest draft a team.</Text>
         ))}
       {shown === 'suggestions' && <Suggestions {...advice} />}
       {shown === 'counters' && <Counters {...advice} opponent={opponent} onChooseOpponent={choose} />}

@@ -48,7 +48,7 @@ test('levels, suggestions, changes to a saved team, sharing, deleting and an upd
   await press('button', 'Close');
   expect(missing()).toEqual(['Water', 'Void']);
 
-  await press('radio', 'Suggestions');
+  await press('radio', 'Suggest');
   expect(await screen.findByTestId('fill-1')).toHaveTextContent(
     /Hits 3 of 4.*No shared weakness.*Adds Water with Vine/s,
   );
