@@ -11,7 +11,8 @@ export function DragSurface({ handlers, ghost, children }: DragSurfaceProps): Re
   }));
   const pan = usePanGesture({
     testID: 'drag',
-    runOnJS: true,
+    // The handlers read the list's layout, which lives on the JavaScript thread.
+    disableReanimated: true,
     maxPointers: 1,
     activateAfterLongPress: HOLD_MILLISECONDS,
     onActivate: ({ x, y }) => {

@@ -48,16 +48,21 @@ function followPress(
     handlers.drop();
     ended.abort();
   };
+  const onCancel = (): void => {
+    lifted = false;
+    ended.abort();
+  };
   const keepFromBrowser = (event: Event): void => {
     if (lifted && event.cancelable) event.preventDefault();
   };
   addEventListener('pointermove', onMove, options);
   addEventListener('pointerup', onUp, options);
-  addEventListener('pointercancel', () => ended.abort(), options);
+  addEventListener('pointercancel', onCancel, options);
   addEventListener('keydown', ({ key }) => key === 'Escape' && ended.abort(), options);
   addEventListener('contextmenu', keepFromBrowser, options);
   // On the element itself: a touch's events stop bubbling once the list has taken that out of the page.
   press.target?.addEventListener('touchmove', keepFromBrowser, options);
+  // It comes after the release, and would otherwise make a click.
   if (hold !== undefined) {
     press.target?.addEventListener('touchend', keepFromBrowser, { once: true });
   }
