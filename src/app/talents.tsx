@@ -1,0 +1,1 @@
+export { TalentsScreen as default } from '@/features/talents/talents-screen';
