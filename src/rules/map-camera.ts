@@ -41,7 +41,7 @@ export interface CellWindow extends Box {
 export const MIN_CELL_POINTS = 64;
 
 /** Markers nearer than this on screen would hide each other. */
-export const MIN_GAP_POINTS = 22;
+export const MIN_GAP_POINTS = 16;
 
 /** Past the image's own resolution, so that markers which are a few pixels apart can be told apart. */
 const MAX_SCALE = 8;

@@ -1,4 +1,5 @@
 import type { EntryKey } from '@/schema/entry-key';
+import { foldWords, matchesWords } from '@/schema/fold';
 import type { MarkerType } from '@/schema/map';
 import type { MarkerFact, Point } from '@/schema/map-index';
 import type { Box } from './map-camera';
@@ -8,7 +9,7 @@ export interface MarkerFilter {
   hiddenTypes: readonly MarkerType[];
   regionId: string | null;
   /** Keeps the markers that match any one of these. */
-  search: { name?: string; entryKey?: EntryKey; dropTableIds?: ReadonlySet<string> } | null;
+  search: { names?: ReadonlySet<string>; entryKey?: EntryKey; dropTableIds?: ReadonlySet<string> } | null;
   /** Creatures whose spawns are left out. */
   hiddenSpawns: ReadonlySet<EntryKey>;
 }
@@ -45,7 +46,7 @@ export function filterMarkers(index: MarkerIndex, filter: MarkerFilter, done: Ui
     Uint8Array.from(index.facts[fact].values, (value) => Number(passes(value)));
   const typeShown = test('type', (type) => !filter.hiddenTypes.includes(type));
   const inRegion = test('regionId', (id) => filter.regionId === null || id === filter.regionId);
-  const nameFound = test('name', (name) => name === search?.name);
+  const nameFound = test('name', (name) => search?.names?.has(name) === true);
   const entryFound = test('entryKey', (key) => key === search?.entryKey);
   const dropFound = test('dropTableId', (id) => id !== null && search?.dropTableIds?.has(id) === true);
   const spawnHidden = test('entryKey', (key) => key !== null && hiddenSpawns.has(key));
@@ -82,6 +83,12 @@ export function filterMarkers(index: MarkerIndex, filter: MarkerFilter, done: Ui
     byType: toProgress(facts.type.values, typeCounts),
     byRegion: toProgress(facts.regionId.values, regionCounts),
   };
+}
+
+/** By the rules of Search. */
+export function namesMatching(names: readonly string[], text: string): string[] {
+  const typed = foldWords(text);
+  return names.filter((name) => matchesWords(foldWords(name), typed));
 }
 
 /** How many markers bear each name. */

@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { MarkerPlace } from '@/rules/map-places';
+import { namesMatching } from '@/rules/marker-filter';
 import { MarkerIndex } from '@/rules/marker-index';
 import type { DropsTable } from '@/schema/content-tables';
 import type { EntryKey, EntryRef } from '@/schema/entry-key';
@@ -54,14 +56,22 @@ export const layerDropsQuery = defineQuery('layerDrops', (database, layerId: str
     .select(({ fn }) => ['key', 'entries.name', 'icon', fn.sum<number>('markerCount').as('count')])
     .where('layerId', '=', layerId)
     .groupBy('itemKey')
+    .orderBy('count', 'desc')
     .execute(),
 );
 
+async function readNamesMatching(database: ContentDatabase, text: string): Promise<string[]> {
+  const columns = await database.selectFrom('markerColumns').select('json').where('name', '=', 'name').execute();
+  const names = columns.flatMap(({ json }) => JSON.parse(json ?? '[]') as string[]);
+  return namesMatching(names, text);
+}
+
 /** Where in the whole pack the markers of a search, of a region or with an id are. */
-export function readMarkerPlaces(
+export async function readMarkerPlaces(
   database: ContentDatabase,
   sought: MapTarget | { regionId: string } | { id: string },
 ): Promise<MarkerPlace[]> {
+  const names = JSON.stringify('text' in sought ? await readNamesMatching(database, sought.text) : []);
   return database
     .selectFrom('markers')
     .select(({ fn }) => [
@@ -74,6 +84,7 @@ export function readMarkerPlaces(
       fn.max<number>('y').as('bottom'),
     ])
     .where((where) => {
+      if ('text' in sought) return where('name', 'in', sql<string>`(select value from json_each(${names}))`);
       if (!('entryKey' in sought)) return where.and(sought);
       const tables = where.selectFrom('drops').select('tableId').where('itemKey', '=', sought.entryKey);
       return where('entryKey', '=', sought.entryKey).or('dropTableId', 'in', tables);

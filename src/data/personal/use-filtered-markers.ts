@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { dropTablesWithItemQuery } from '@/data/content/map';
 import { useContent } from '@/data/content/use-content';
-import { type FilteredMarkers, filterMarkers } from '@/rules/marker-filter';
+import { type FilteredMarkers, filterMarkers, namesMatching } from '@/rules/marker-filter';
 import type { MarkerIndex, Positions } from '@/rules/marker-index';
 import { entryKey } from '@/schema/entry-key';
 import { caughtCreatureRecords } from '@/schema/personal/collection';
@@ -27,6 +27,10 @@ export function useFilteredMarkers(index: MarkerIndex, settings: MapSettings): L
   const soughtEntry = target && 'entryKey' in target ? target.entryKey : null;
   const dropTableIds = useContent(dropTablesWithItemQuery, [soughtEntry]);
   const soughtDrops = soughtEntry === null ? null : dropTableIds;
+  const names = useMemo(() => {
+    if (target && 'text' in target) return new Set(namesMatching(index.facts.name.values, target.text));
+    return target && 'name' in target ? new Set([target.name]) : undefined;
+  }, [index, target]);
   const caught = useRecords(caughtCreatureRecords);
   const done = useDoneFlags(index);
   return useMemo(() => {
@@ -35,11 +39,11 @@ export function useFilteredMarkers(index: MarkerIndex, settings: MapSettings): L
     const filter = {
       hiddenTypes,
       regionId,
-      search: target ? { ...target, dropTableIds: soughtDrops ?? undefined } : null,
+      search: target ? { ...target, names, dropTableIds: soughtDrops ?? undefined } : null,
       hiddenSpawns: new Set(hiddenIds.map((id) => entryKey('creatures', id))),
     };
     const filtered = filterMarkers(index, filter, done);
     const shown = hideDone ? filtered.remaining : filtered.matching;
     return { ...filtered, index, done, shown, complete: soughtDrops !== undefined };
-  }, [index, hiddenTypes, regionId, target, soughtDrops, hideDone, hideCaught, caught, done]);
+  }, [index, hiddenTypes, regionId, target, names, soughtDrops, hideDone, hideCaught, caught, done]);
 }

@@ -15,8 +15,9 @@ import { mapPinRecords, mapPositionRecords, type MapTarget } from '@/schema/pers
 import { IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { FilterBar } from './filter-bar';
+import { FindSheet } from './find-sheet';
 import { MapControls } from './map-controls';
-import { FindPicker, LayerPicker, StackPicker } from './map-pickers';
+import { LayerPicker, StackPicker } from './map-pickers';
 import { MapView, type MapViewHandle } from './map-view';
 import { MarkerList } from './marker-list';
 import { MarkerPanel } from './marker-panel';
@@ -149,7 +150,7 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
           onClose={closeSheet}
         />
       )}
-      {sheet === 'find' && <FindPicker index={index} onPick={(target) => void find(target)} onClose={closeSheet} />}
+      {sheet === 'find' && <FindSheet index={index} onPick={(target) => void find(target)} onClose={closeSheet} />}
       {sheet === 'progress' && (
         <ProgressSheet
           markers={markers}

@@ -25,6 +25,7 @@ function ActiveFilter({ name, onClear }: { name: string; onClear: () => void }):
 
 function SearchFilter({ target, onClear }: { target: MapTarget; onClear: () => void }): ReactNode {
   const refs = useContent(entryRefsQuery, ['entryKey' in target ? [target.entryKey] : []]);
+  if ('text' in target) return <ActiveFilter name={`“${target.text}”`} onClear={onClear} />;
   const name = 'name' in target ? target.name : refs && (refs.get(target.entryKey)?.name ?? REMOVED_IN_UPDATE);
   return name !== undefined && <ActiveFilter name={name} onClear={onClear} />;
 }

@@ -1,18 +1,16 @@
 import { type ReactNode, useMemo } from 'react';
-import { layerDropsQuery, targetPlacesQuery } from '@/data/content/map';
+import { targetPlacesQuery } from '@/data/content/map';
 import { useContent, useDocument } from '@/data/content/use-content';
 import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
 import { countOnLayer } from '@/rules/map-places';
-import { countNames } from '@/rules/marker-filter';
-import type { MarkerIndex, Positions } from '@/rules/marker-index';
+import type { Positions } from '@/rules/marker-index';
 import { type MapLayer, tilePath } from '@/schema/map';
 import type { MapTarget } from '@/schema/personal/map';
 import { Badge } from '@/ui/badge';
-import { EntryIcon } from '@/ui/entry-link';
 import { formatCount, formatNumber } from '@/ui/format';
 import { PackImage } from '@/ui/pack-image';
 import { Picker } from '@/ui/picker';
-import { formatPoint, TYPE_NAMES } from './marker-text';
+import { formatPoint } from './marker-text';
 import { MarkerIcon } from './pictures';
 
 interface PickProps<Choice> {
@@ -45,35 +43,6 @@ export function LayerPicker({
         };
       }}
     />
-  );
-}
-
-/** Every marker name on the layer and everything that its markers drop, the commonest first. */
-export function FindPicker({ index, onPick, onClose }: PickProps<MapTarget> & { index: MarkerIndex }): ReactNode {
-  const drops = useContent(layerDropsQuery, [index.layer.id]);
-  const items = useMemo(() => {
-    if (!drops) return null;
-    const named = countNames(index).map((found) => ({ ...found, id: `name/${found.name}` }));
-    const dropped = drops.map((found) => ({ ...found, id: `drop/${found.key}` }));
-    return [...named, ...dropped].sort((one, other) => other.count - one.count);
-  }, [index, drops]);
-  return (
-    items && (
-      <Picker
-        title="Find a marker or a drop"
-        items={items}
-        describe={(item) =>
-          'key' in item
-            ? { subtitle: `Dropped by ${formatCount(item.count, 'marker')}`, leading: <EntryIcon entry={item} /> }
-            : {
-                subtitle: `${TYPE_NAMES[item.type].one} · ${formatCount(item.count, 'marker')}`,
-                leading: <MarkerIcon look={item.type} size={36} />,
-              }
-        }
-        onPick={(item) => onPick('key' in item ? { entryKey: item.key } : { name: item.name })}
-        onClose={onClose}
-      />
-    )
   );
 }
 

@@ -20,7 +20,7 @@ import { formatCount, formatNumber } from '@/ui/format';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { contentWidth, space } from '@/ui/theme';
-import { describeKind, formatPoint } from './marker-text';
+import { describeMarker, formatPoint } from './marker-text';
 import { MarkerIcon } from './pictures';
 import { useDeletePin } from './pins';
 import { useTick } from './use-tick';
@@ -74,11 +74,10 @@ export function MarkerList({ markers, from: { x, y }, onOpenMarker, onOpenPin }:
   const markerRow = (position: number): ReactNode => {
     const marker = index.markerAt(position);
     const isDone = done[position] === 1;
-    const region = regionById.get(marker.regionId ?? '')?.name;
     return (
       <ListRow
         title={marker.name}
-        subtitle={[describeKind(marker), region, formatPoint(marker)].filter(Boolean).join(' · ')}
+        subtitle={`${describeMarker(marker, regionById)}\n${formatPoint(marker)}`}
         leading={<MarkerIcon look={marker.type} size={32} />}
         onPress={() => onOpenMarker(position)}
         actions={

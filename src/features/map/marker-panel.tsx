@@ -22,7 +22,7 @@ import { Column, Row } from '@/ui/layout';
 import { href } from '@/ui/routes';
 import { Text } from '@/ui/text';
 import { DropTable } from './drop-table';
-import { describeKind, formatDuration, formatPoint } from './marker-text';
+import { describeMarker, formatDuration, formatPoint } from './marker-text';
 import { Panel } from './panel';
 import { useTick } from './use-tick';
 
@@ -73,10 +73,9 @@ interface MarkerPanelProps {
 }
 
 export function MarkerPanel({ marker, done, onFindAll, onClose }: MarkerPanelProps): ReactNode {
-  const region = useCatalog().regionById.get(marker.regionId ?? '');
+  const subtitle = describeMarker(marker, useCatalog().regionById);
   const tick = useTick();
   const respawn = useRespawnText(marker, done);
-  const subtitle = region ? `${describeKind(marker)} · ${region.name}` : describeKind(marker);
   return (
     <Panel title={marker.name} subtitle={subtitle} look={marker.type} onClose={onClose}>
       <Row wrap spread>

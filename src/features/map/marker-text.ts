@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@/rules/game-day';
 import type { Progress } from '@/rules/marker-filter';
 import type { Marker } from '@/rules/marker-index';
+import type { Region } from '@/schema/catalog';
 import type { MarkerType } from '@/schema/map';
 import type { LayerGeometry, Point } from '@/schema/map-index';
 import { formatNumber } from '@/ui/format';
@@ -40,6 +41,8 @@ export function formatDuration(milliseconds: number): string {
     .join(' ');
 }
 
-export function describeKind({ type, level }: Marker): string {
-  return level === null ? TYPE_NAMES[type].one : `${TYPE_NAMES[type].one} · Level ${level}`;
+/** "Alpha · Level 30 · Mirror Lakes". */
+export function describeMarker({ type, level, regionId }: Marker, regionById: ReadonlyMap<string, Region>): string {
+  const region = regionId !== null && regionById.get(regionId)?.name;
+  return [TYPE_NAMES[type].one, level !== null && `Level ${level}`, region].filter(Boolean).join(' · ');
 }

@@ -55,6 +55,9 @@ export interface Scene {
 const DONE_OPACITY = 0.45;
 const LABEL_SIZE = 13;
 const LABEL_POINTS_PER_LETTER = 7;
+const LABEL_SHIFTS = [0, -8, 8, -16, 16, -24, 24, -32, 32];
+/** More than a screen can show legibly. */
+const MAX_LABELS = 40;
 
 /** At most four characters, which is what a cluster has room for. */
 export function formatClusterCount(count: number): string {
@@ -87,15 +90,23 @@ export function selectedSprite({ markers, pins, selection }: Scene): Sprite | un
   return position === undefined ? undefined : markerSprite(markers, position);
 }
 
-/** Of labels that would overlap at this level, the one that the pack lists first. */
-function withoutOverlaps(labels: Sprite[], pixelsPerPoint: number): Sprite[] {
-  const halfWidth = (label: Sprite): number => ((label.text?.value.length ?? 0) * LABEL_POINTS_PER_LETTER) / 2;
-  const overlap = (one: Sprite, other: Sprite): boolean =>
-    Math.abs(one.pixel.x - other.pixel.x) < (halfWidth(one) + halfWidth(other)) * pixelsPerPoint &&
-    Math.abs(one.pixel.y - other.pixel.y) < LABEL_SIZE * pixelsPerPoint;
-  const kept: Sprite[] = [];
-  for (const label of labels) if (!kept.some((other) => overlap(label, other))) kept.push(label);
-  return kept;
+/** Moves each label up or down to where it meets the fewest markers. Of two that overlap, the pack's first stays. */
+function placeLabels(labels: Sprite[], things: Sprite[], pixelsPerPoint: number): Sprite[] {
+  const halfWidth = ({ picture, text }: Sprite): number =>
+    (picture?.size ?? (text?.value.length ?? 0) * LABEL_POINTS_PER_LETTER) / 2;
+  const overlap = (label: Sprite, other: Sprite): boolean =>
+    Math.abs(label.pixel.y - other.pixel.y) <
+      ((LABEL_SIZE + (other.picture?.size ?? LABEL_SIZE)) / 2) * pixelsPerPoint &&
+    Math.abs(label.pixel.x - other.pixel.x) < (halfWidth(label) + halfWidth(other)) * pixelsPerPoint;
+  const placed: Sprite[] = [];
+  for (const label of labels) {
+    const { x, y } = label.pixel;
+    const spots = LABEL_SHIFTS.map((shift) => ({ ...label, pixel: { x, y: y + shift * pixelsPerPoint } }));
+    const free = spots.filter((spot) => !placed.some((other) => overlap(spot, other)));
+    const best = minBy(free, (spot) => things.filter((thing) => overlap(spot, thing)).length);
+    if (best && placed.push(best) === MAX_LABELS) break;
+  }
+  return placed;
 }
 
 /** Everything to draw over the tiles of a window. */
@@ -137,7 +148,7 @@ export function spritesFor(scene: Scene, window: CellWindow): Sprite[] {
     ...Array.from(scene.pins, ([id, pin]) => pinSprite(layer, id, pin)).filter(near),
   ];
   return [
-    ...withoutOverlaps(labels.filter(near), side / MIN_CELL_POINTS),
+    ...placeLabels(labels.filter(near), things, side / MIN_CELL_POINTS),
     ...things.filter(({ key }) => key !== selected?.key),
     ...(selected ? [{ key: 'halo', pixel: selected.pixel, picture: HALO }, selected] : []),
     // Reversed, so that where stops overlap the earlier one is on top.

@@ -47,8 +47,8 @@ export const mapPositionRecords = defineRecords({
 const hiddenTypes = z.array(z.enum(MARKER_TYPES));
 const entryKey = z.custom<EntryKey>((key) => typeof key === 'string' && key.includes(':'));
 
-/** What the player is looking for: the markers of one name, or those that drop an entry or stand for it. */
-const mapTarget = z.union([z.object({ name: z.string() }), z.object({ entryKey })]);
+/** What is sought: markers of one name, markers whose names match a text, or those that drop an entry or stand for it. */
+const mapTarget = z.union([z.object({ name: z.string() }), z.object({ text: z.string() }), z.object({ entryKey })]);
 
 export type MapTarget = z.infer<typeof mapTarget>;
 
