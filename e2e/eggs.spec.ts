@@ -31,7 +31,8 @@ test('player case: with a reset at 04:00, a pat at 23:59 still counts at 00:01 a
 
 test.describe(() => {
   // Leaves the zone to the test, which changes it on the way.
-  test.use({ timezoneId: async ({ browserName: _ }, provide) => provide(undefined) });
+  // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  test.use({ timezoneId: async ({}, provide) => provide(undefined) });
 
   test('player case: flying from Tokyo to Los Angeles, so that the date goes 1, 2, 1, 2, resets once', async ({
     page,

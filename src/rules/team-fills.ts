@@ -1,8 +1,9 @@
 import { memoize } from 'es-toolkit/function';
 import { multiplierAgainst } from './matchups';
 import { baseTotal } from './stats';
-import { type Candidate, MAX_SEARCH_ELEMENTS, searchFills, type Work } from './team-search';
+import { type Candidate, MAX_SEARCH_ELEMENTS, searchFills } from './team-search';
 import { type BattleRules, type Fighter, type Hit, superHits, type TeamReport, teamReport } from './teams';
+import type { Work } from './work';
 
 export interface Newcomer {
   fighter: Fighter;

@@ -1,3 +1,5 @@
+import type { Work } from './work';
+
 /** A fighter reduced to what the search needs. A set of elements is a bit mask. */
 export interface Candidate {
   /** Two candidates of one species are never picked together. */
@@ -15,9 +17,6 @@ interface Progress<Item> {
   total: number;
   picks: readonly Item[];
 }
-
-/** Yields often, so that a caller can spread the work over frames. */
-export type Work<Result> = Generator<void, Result, void>;
 
 /** The bits of a JavaScript integer. */
 export const MAX_SEARCH_ELEMENTS = 32;

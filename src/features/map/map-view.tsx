@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View, type ViewInstance } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useDesktopInput } from '@/platform/use-desktop-input';
 import {
   type Box,
   type Camera,
@@ -24,6 +25,7 @@ import { boxAroundMarkers } from '@/rules/marker-filter';
 import type { MapLayer } from '@/schema/map';
 import { type Point, toGame, toPixel } from '@/schema/map-index';
 import type { MapPosition } from '@/schema/personal/map';
+import { glideCamera, jumpCamera, readCamera, useLiveCamera } from '@/ui/live-camera';
 import { useWideWindow } from '@/ui/use-wide-window';
 import { areaClearOfPanel } from './panel';
 import { RouteLine } from './route-line';
@@ -31,8 +33,7 @@ import { SpriteLayer } from './sprite-layer';
 import { type Scene, spriteAt, spritesFor, type SpriteTarget } from './sprites';
 import { TileLayer } from './tile-layer';
 import { Touches } from './touches';
-import { glideCamera, jumpCamera, readCamera, useCameraRest, useCellWindow, useLiveCamera } from './use-camera';
-import { useDesktopInput } from './use-desktop-input';
+import { useCameraRest, useCellWindow } from './use-camera';
 import { useLatest } from './use-latest';
 
 /** Somewhere to take the camera, in in-game coordinates: a box to frame, or a point to show clear of the panel. */

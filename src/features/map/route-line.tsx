@@ -3,9 +3,9 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { pixelToView, type Size } from '@/rules/map-camera';
 import { type LayerGeometry, type Point, toPixel } from '@/schema/map-index';
+import type { LiveCamera } from '@/ui/live-camera';
 import { mapColors } from '@/ui/theme';
 import type { MapRoute } from './sprites';
-import type { LiveCamera } from './use-camera';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

@@ -3,10 +3,10 @@ import { Text } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Size } from '@/rules/map-camera';
+import type { LiveCamera } from '@/ui/live-camera';
 import { DISPLAY_FONT, mapColors } from '@/ui/theme';
 import { PictureView } from './pictures';
 import type { Sprite } from './sprites';
-import type { LiveCamera } from './use-camera';
 
 /** Room for the longest label. A sprite is centred in a box of this size. */
 const BOX = { width: 240, height: 48 };

@@ -2,11 +2,11 @@ import { memoize } from 'es-toolkit/function';
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { type Camera, pixelToView } from '@/rules/map-camera';
+import { readCamera } from '@/ui/live-camera';
 import { DISPLAY_FONT, mapColors } from '@/ui/theme';
 import type { Picture } from './pictures';
 import type * as contract from './sprite-layer';
 import type { Sprite, SpriteText } from './sprites';
-import { readCamera } from './use-camera';
 
 // A browser has no UI thread to move views on, and restyling a hundred elements costs a frame. One canvas does not.
 

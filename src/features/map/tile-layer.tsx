@@ -7,7 +7,7 @@ import { usePackImageUri } from '@/platform/pack-image';
 import { cellsOf, type CellWindow } from '@/rules/map-camera';
 import { type MapLayer, tilePath } from '@/schema/map';
 import { cellSide } from '@/schema/map-index';
-import type { LiveCamera } from './use-camera';
+import type { LiveCamera } from '@/ui/live-camera';
 
 /** Laid out at half its pixels, so that a screen of twice the density draws a tile one to one. */
 const TILE_POINTS = 256;

@@ -6,22 +6,18 @@ import {
   useCompetingGestures,
   useExclusiveGestures,
   useLongPressGesture,
-  usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { withDecay } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
-import { keepOnMap, type Stage, zoomAbout } from '@/rules/map-camera';
+import { type Stage, zoomAbout } from '@/rules/map-camera';
 import type { Point } from '@/schema/map-index';
-import { glideCamera, jumpCamera, type LiveCamera, readCamera } from './use-camera';
+import { glideCamera, type LiveCamera, readCamera } from '@/ui/live-camera';
+import { usePanAndPinch } from '@/ui/use-pan-and-pinch';
 
 const TAP_SLOP = 16;
 /** A single tap waits this long for a second one. */
 const DOUBLE_TAP_MILLISECONDS = 200;
-const FLING_DECELERATION = 0.996;
 
 interface TouchesProps {
   stage: Stage;
@@ -37,36 +33,7 @@ export const Touches = memo(function Touches({ stage, live, commands }: TouchesP
     'worklet';
     return { x: x - stage.view.width / 2, y: y - stage.view.height / 2 };
   };
-  const pan = usePanGesture({
-    averageTouches: true,
-    minDistance: 6,
-    onBegin: () => {
-      'worklet';
-      jumpCamera(live, readCamera(live));
-    },
-    onActivate: () => {
-      'worklet';
-      scheduleOnRN(onGrab);
-    },
-    onUpdate: ({ changeX, changeY }) => {
-      'worklet';
-      const { x, y, scale } = readCamera(live);
-      jumpCamera(live, keepOnMap(stage, { x: x + changeX, y: y + changeY, scale }));
-    },
-    onDeactivate: ({ velocityX, velocityY }) => {
-      'worklet';
-      const scale = live.scale.get();
-      const deceleration = FLING_DECELERATION;
-      live.x.set(withDecay({ velocity: velocityX, deceleration, clamp: [-stage.image.width * scale, 0] }));
-      live.y.set(withDecay({ velocity: velocityY, deceleration, clamp: [-stage.image.height * scale, 0] }));
-    },
-  });
-  const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      'worklet';
-      jumpCamera(live, zoomAbout(stage, readCamera(live), scaleChange, fromMiddle(focalX, focalY)));
-    },
-  });
+  const panAndPinch = usePanAndPinch(stage, live, onGrab);
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     maxDelay: DOUBLE_TAP_MILLISECONDS,
@@ -92,11 +59,7 @@ export const Touches = memo(function Touches({ stage, live, commands }: TouchesP
       scheduleOnRN(onLongPress, fromMiddle(x, y));
     },
   });
-  const all = useCompetingGestures(
-    useSimultaneousGestures(pan, pinch),
-    useExclusiveGestures(doubleTap, tap),
-    longPress,
-  );
+  const all = useCompetingGestures(panAndPinch, useExclusiveGestures(doubleTap, tap), longPress);
   return (
     <GestureHandlerRootView>
       <GestureDetector gesture={all}>

@@ -1,44 +1,13 @@
 import { debounce } from 'es-toolkit/function';
 import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
-import { Easing, type SharedValue, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { type Camera, type CellWindow, type Stage, windowFor } from '@/rules/map-camera';
+import type { LiveCamera } from '@/ui/live-camera';
 import { useLatest } from './use-latest';
 
-/** The camera as the UI thread holds it. React never sees it frame by frame. */
-export type LiveCamera = { [Key in keyof Camera]: SharedValue<number> };
-
-const GLIDE = { duration: 260, easing: Easing.out(Easing.quad) };
 const REST_MILLISECONDS = 200;
-
-export function readCamera(live: LiveCamera): Camera {
-  'worklet';
-  return { x: live.x.get(), y: live.y.get(), scale: live.scale.get() };
-}
-
-/** It also ends any glide or fling. */
-export function jumpCamera(live: LiveCamera, to: Camera): void {
-  'worklet';
-  live.x.set(to.x);
-  live.y.set(to.y);
-  live.scale.set(to.scale);
-}
-
-/** A jump when the player asks for reduced motion. */
-export function glideCamera(live: LiveCamera, to: Camera): void {
-  'worklet';
-  live.x.set(withTiming(to.x, GLIDE));
-  live.y.set(withTiming(to.y, GLIDE));
-  live.scale.set(withTiming(to.scale, GLIDE));
-}
-
-export function useLiveCamera(initial: Camera): LiveCamera {
-  const x = useSharedValue(initial.x);
-  const y = useSharedValue(initial.y);
-  const scale = useSharedValue(initial.scale);
-  return useMemo(() => ({ x, y, scale }), [x, y, scale]);
-}
 
 /** The cells to draw. It changes only when the camera nears their edge or reaches another level. */
 export function useCellWindow(stage: Stage, live: LiveCamera, initial: Camera): CellWindow {

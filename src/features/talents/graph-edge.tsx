@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import type { NodeState } from '@/rules/talents';
+import type { Point } from '@/schema/map-index';
 import { useColors } from '@/ui/use-colors';
-import type { Point } from './graph-layout';
 
 /** Room for the stroke. */
 const PADDING = 6;

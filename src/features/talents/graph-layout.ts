@@ -1,10 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
+import type { Point } from '@/schema/map-index';
 import type { TalentNode, TalentTree } from '@/schema/planners';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export interface PlacedNode extends Point {
   node: TalentNode;

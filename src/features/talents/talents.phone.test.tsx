@@ -7,7 +7,14 @@ import { Share } from 'react-native';
 const pack = buildPack(plannerPack());
 
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
-const node = (name: string) => screen.findByRole('checkbox', { name: new RegExp(`^${name}(,|$)`) });
+
+/** Nothing is laid out under Jest, so the graph is first given its size. */
+async function node(name: string) {
+  const layout = { width: 390, height: 500 };
+  await fireEvent(await screen.findByTestId('talent graph'), 'layout', { nativeEvent: { layout } });
+  return screen.findByRole('checkbox', { name: new RegExp(`^${name}(,|$)`) });
+}
+
 const tap = async (name: string) => fireEvent.press(await node(name));
 const totals = () => screen.findByTestId('plan totals');
 

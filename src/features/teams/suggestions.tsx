@@ -13,10 +13,10 @@ import { formatCount, formatNumber } from '@/ui/format';
 import { Card, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { useWork } from '@/ui/use-work';
 import { AddButton, FighterRow } from './fighter-row';
 import type { Lineup } from './members';
 import { NobodyToSuggest, OnlyCaughtFilter, useRoster } from './roster';
-import { useWork } from './use-work';
 
 const FILL_COUNT = 3;
 

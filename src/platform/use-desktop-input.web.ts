@@ -10,7 +10,7 @@ const PIXELS_PER_LINE = 33;
 export const useDesktopInput: typeof contract.useDesktopInput = (view, commands) => {
   useEffect(() => {
     const element = view.current as unknown as HTMLElement;
-    const keys: Record<string, () => void> = {
+    const keys: Record<string, (() => void) | undefined> = {
       ArrowLeft: () => commands.pan({ x: KEY_STEP_POINTS, y: 0 }),
       ArrowRight: () => commands.pan({ x: -KEY_STEP_POINTS, y: 0 }),
       ArrowUp: () => commands.pan({ x: 0, y: KEY_STEP_POINTS }),

@@ -9,9 +9,9 @@ export interface DesktopCommands {
   zoom: (factor: number) => void;
   pan: (by: Point) => void;
   /** Acts as a tap in the middle. */
-  choose: () => void;
-  cancel: () => void;
+  choose?: () => void;
+  cancel?: () => void;
 }
 
-/** The wheel and the keyboard, which a phone's map does without. `commands` must keep its identity. */
+/** The wheel and the keyboard, which a phone does without. `commands` must keep its identity. */
 export function useDesktopInput(_view: RefObject<ViewInstance | null>, _commands: DesktopCommands): void {}

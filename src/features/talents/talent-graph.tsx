@@ -1,0 +1,167 @@
+import { clamp } from 'es-toolkit/math';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { View, type ViewInstance } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+import { textScale } from '@/platform/text-size';
+import { useDesktopInput } from '@/platform/use-desktop-input';
+import {
+  type Camera,
+  cameraAt,
+  keepOnMap,
+  pixelToView,
+  type Size,
+  type Stage,
+  VIEW_MIDDLE,
+  zoomAbout,
+} from '@/rules/map-camera';
+import { stateOf } from '@/rules/talents';
+import type { Point } from '@/schema/map-index';
+import type { TalentNode } from '@/schema/planners';
+import { IconButton } from '@/ui/button';
+import { glideCamera, jumpCamera, readCamera, useLiveCamera } from '@/ui/live-camera';
+import { space } from '@/ui/theme';
+import { usePanAndPinch } from '@/ui/use-pan-and-pinch';
+import type { Build } from './build';
+import { GraphEdge } from './graph-edge';
+import { DISC_MIDDLE, type GraphLayout, layOut, type PlacedNode } from './graph-layout';
+import { GraphNode, type NodeEvent } from './graph-node';
+
+/** Any smaller, and a node is too small to read or to hit. */
+const MIN_OPENING_SCALE = 0.72;
+const MAX_SCALE = 2;
+const ZOOM_STEP = 1.4;
+/** A browser sends a click just after a mouse drag ends. */
+const AFTER_DRAG_MILLISECONDS = 50;
+
+interface TalentGraphProps {
+  build: Build;
+  chosen: TalentNode | undefined;
+  onPress: (node: TalentNode) => void;
+  onHold: (node: TalentNode) => void;
+}
+
+/** On the chosen node, or else with the first row at the top. */
+function openingCamera(stage: Stage, layout: GraphLayout, chosen: TalentNode | undefined): Camera {
+  const scale = clamp(stage.view.width / layout.width, MIN_OPENING_SCALE, 1);
+  const placed = layout.nodes.find(({ node }) => node === chosen);
+  if (placed) return cameraAt(stage, placed, scale);
+  return cameraAt(stage, { x: layout.width / 2, y: 0 }, scale, { x: 0, y: -stage.view.height / 2 });
+}
+
+function Viewport({ view, ...props }: TalentGraphProps & { view: Size }): ReactNode {
+  const { tree, taken, unlocked } = props.build;
+  const layout = useMemo(() => layOut(tree, textScale()), [tree]);
+  const stage = useMemo((): Stage => {
+    const { width, height } = layout;
+    const minScale = Math.min(view.width / width, view.height / height, MIN_OPENING_SCALE);
+    return { view, image: { width, height }, maxZoom: 0, minScale, maxScale: MAX_SCALE };
+  }, [layout, view]);
+  const live = useLiveCamera(openingCamera(stage, layout, props.chosen));
+  // The camera counts from the view's middle. When the details below change height, the graph must not shift.
+  const lastHeight = useRef(view.height);
+  useLayoutEffect(() => {
+    live.y.set(live.y.get() + (lastHeight.current - view.height) / 2);
+    lastHeight.current = view.height;
+  }, [live, view.height]);
+
+  const dragging = useRef(false);
+  const commands = useMemo(
+    () => ({
+      grab: () => void (dragging.current = true),
+      release: () => void setTimeout(() => (dragging.current = false), AFTER_DRAG_MILLISECONDS),
+      wheel: (factor: number, focus: Point) => jumpCamera(live, zoomAbout(stage, readCamera(live), factor, focus)),
+      zoom: (factor: number) => glideCamera(live, zoomAbout(stage, readCamera(live), factor, VIEW_MIDDLE)),
+      pan: (by: Point) => {
+        const { x, y, scale } = readCamera(live);
+        glideCamera(live, keepOnMap(stage, { x: x + by.x, y: y + by.y, scale }));
+      },
+    }),
+    [live, stage],
+  );
+  const surface = useRef<ViewInstance>(null);
+  useDesktopInput(surface, commands);
+  const gesture = usePanAndPinch(stage, live, commands.grab, commands.release);
+
+  const reveal = (placed: PlacedNode): void => {
+    const camera = readCamera(live);
+    const { x, y } = pixelToView(camera, placed);
+    const across = (view.width - layout.cell.width * camera.scale) / 2;
+    const above = -view.height / 2 + DISC_MIDDLE * camera.scale;
+    const below = view.height / 2 - (layout.cell.height - DISC_MIDDLE) * camera.scale;
+    const inView = { x: clamp(x, -across, across), y: clamp(y, above, below) };
+    if (inView.x !== x || inView.y !== y) glideCamera(live, cameraAt(stage, placed, camera.scale, inView));
+  };
+  // One handler for all nodes, so that a change redraws only the nodes that it touches.
+  const latest = useRef({ ...props, reveal });
+  useLayoutEffect(() => void (latest.current = { ...props, reveal }));
+  const onEvent = useCallback((event: NodeEvent, placed: PlacedNode) => {
+    if (dragging.current) return;
+    if (event === 'focus') latest.current.reveal(placed);
+    else latest.current[event === 'press' ? 'onPress' : 'onHold'](placed.node);
+  }, []);
+
+  const follow = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: live.x.get() + view.width / 2 },
+      { translateY: live.y.get() + view.height / 2 },
+      { scale: live.scale.get() },
+    ],
+  }));
+  return (
+    <GestureHandlerRootView>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.glass}>
+          <View ref={surface} role="group" aria-label={`${tree.name} tree`} style={styles.glass}>
+            <Animated.View style={[{ position: 'absolute', transformOrigin: 'left top' }, stage.image, follow]}>
+              {layout.edges.map(({ from, to }) => (
+                <GraphEdge key={`${from.node.id}\n${to.node.id}`} from={from} to={to} state={stateOf(to.node, taken)} />
+              ))}
+              {layout.nodes.map((placed) => (
+                <GraphNode
+                  key={placed.node.id}
+                  placed={placed}
+                  cell={layout.cell}
+                  state={stateOf(placed.node, taken)}
+                  unlocked={unlocked.has(placed.node.id)}
+                  chosen={placed.node === props.chosen}
+                  onEvent={onEvent}
+                />
+              ))}
+            </Animated.View>
+          </View>
+        </View>
+      </GestureDetector>
+      <View style={styles.zoom}>
+        <IconButton label="Zoom in" icon={Plus} kind="secondary" onPress={() => commands.zoom(ZOOM_STEP)} />
+        <IconButton label="Zoom out" icon={Minus} kind="secondary" onPress={() => commands.zoom(1 / ZOOM_STEP)} />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+/** A tree's nodes and edges, which pan and zoom. */
+export function TalentGraph(props: TalentGraphProps): ReactNode {
+  const [view, setView] = useState<Size | null>(null);
+  return (
+    <View
+      testID="talent graph"
+      style={styles.frame}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setView({ width: layout.width, height: layout.height })
+      }
+    >
+      {view && <Viewport {...props} view={view} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, minHeight: 260 },
+  // A browser scrolls a box with hidden overflow to whatever has the focus, but not one that is clipped.
+  glass: { flex: 1, overflow: 'hidden', _web: { overflow: 'clip' } },
+  zoom: { position: 'absolute', right: space.sm, bottom: space.sm, gap: space.sm },
+});
