@@ -1,5 +1,7 @@
+import { useNavigation } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import MapGlyph from 'lucide-react-native/icons/map';
+import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -9,10 +11,12 @@ import { useOpenPack } from '@/data/content/use-catalog';
 import { useFilteredMarkers } from '@/data/personal/use-filtered-markers';
 import { useRecords, useRecordWriter } from '@/data/personal/use-records';
 import { choosePlace } from '@/rules/map-places';
+import { boxAroundMarkers } from '@/rules/marker-filter';
 import type { MarkerIndex, Positions } from '@/rules/marker-index';
 import { type Point, toGame } from '@/schema/map-index';
 import { mapPinRecords, mapPositionRecords, type MapTarget } from '@/schema/personal/map';
 import { IconButton } from '@/ui/button';
+import { useRouteParams } from '@/ui/route-params';
 import { Screen } from '@/ui/screen';
 import { FilterBar } from './filter-bar';
 import { FindSheet } from './find-sheet';
@@ -24,10 +28,13 @@ import { MarkerPanel } from './marker-panel';
 import { roundPoint } from './marker-text';
 import { type PinDraft, PinForm, PinPanel } from './pins';
 import { ProgressSheet } from './progress-sheet';
+import { RoutePanel } from './route-panel';
+import { RouteSheet } from './route-sheet';
 import type { Selection, SpriteTarget } from './sprites';
 import type { MapState } from './use-map-state';
+import { useRoute } from './use-route';
 
-type OpenSheet = 'layers' | 'find' | 'progress' | { stack: Positions } | { pin: PinDraft } | null;
+type OpenSheet = 'layers' | 'find' | 'progress' | 'route' | { stack: Positions } | { pin: PinDraft } | null;
 
 /** One layer of the map, as a map or as a list, with its filters, panels and sheets. */
 export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapState }): ReactNode {
@@ -37,13 +44,20 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
   const markers = useFilteredMarkers(index, settings);
   const allPins = useRecords(mapPinRecords);
   const pins = useMemo(() => new Map([...allPins].filter(([, pin]) => pin.layerId === layer.id)), [allPins, layer]);
-  const scene = useMemo(() => ({ markers, pins, selection }), [markers, pins, selection]);
+  const route = useRoute(markers);
+  const scene = useMemo(() => ({ markers, pins, selection, route: route?.drawing }), [markers, pins, selection, route]);
   const position = useRecords(mapPositionRecords).get(layer.id);
   const positions = useRecordWriter(mapPositionRecords);
   const middle = roundPoint(layer, position ?? toGame(layer, { x: layer.width / 2, y: layer.height / 2 }));
   const map = useRef<MapViewHandle>(null);
-  const [sheet, setSheet] = useState<OpenSheet>(null);
-  const closeSheet = (): void => setSheet(null);
+  const navigation = useNavigation<{ setParams: (params: { route: undefined }) => void }>();
+  const linkedToRoute = useRouteParams<'route'>().route === 'needs';
+  const [chosenSheet, setSheet] = useState<OpenSheet>(null);
+  const sheet = linkedToRoute ? 'route' : chosenSheet;
+  const closeSheet = (): void => {
+    setSheet(null);
+    if (linkedToRoute) navigation.setParams({ route: undefined });
+  };
   const closePanel = (): void => actions.select(null);
 
   const open = (chosen: Selection, point: Point, closeUp: boolean): void => {
@@ -73,6 +87,7 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
       width="full"
       actions={
         <>
+          <IconButton label="Plan a route" icon={Route} onPress={() => setSheet('route')} />
           <IconButton label="Find on this map" icon={Search} onPress={() => setSheet('find')} />
           <IconButton
             label={settings.asList ? 'Show as map' : 'Show as list'}
@@ -106,7 +121,7 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
           settings={settings}
           change={actions.change}
           middle={middle}
-          panelOpen={selectedAt !== undefined || pin !== undefined}
+          panelOpen={selectedAt !== undefined || pin !== undefined || route !== null}
           onOpen={setSheet}
           onAddPin={() => addPin(middle)}
           onZoom={(factor) => map.current?.zoom(factor)}
@@ -130,6 +145,13 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
             onClose={closePanel}
           />
         )}
+        {route && selectedAt === undefined && !pin && (
+          <RoutePanel
+            index={index}
+            route={route}
+            onStep={(point) => actions.steer(layer.id, { point, closeUp: true })}
+          />
+        )}
         {selection && pin && (
           <PinPanel
             id={selection.id}
@@ -151,6 +173,23 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
         />
       )}
       {sheet === 'find' && <FindSheet index={index} onPick={(target) => void find(target)} onClose={closeSheet} />}
+      {sheet === 'route' && (
+        <RouteSheet
+          markers={markers}
+          pins={pins}
+          here={
+            selectedAt === undefined
+              ? { ...middle, name: 'Middle of the view' }
+              : { ...index.pointAt(selectedAt), name: index.factAt('name', selectedAt) }
+          }
+          onStarted={(stops) => {
+            closePanel();
+            const box = boxAroundMarkers(index, Uint32Array.from(stops));
+            if (box) actions.steer(layer.id, { box });
+          }}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === 'progress' && (
         <ProgressSheet
           markers={markers}

@@ -31,12 +31,13 @@ interface PanelProps {
   title: string;
   subtitle: string;
   look: MarkerLook;
+  closeLabel?: string;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The bottom sheet, or a card at the side of a wide window. The map stays live, so the next marker is one tap away. */
-export function Panel({ title, subtitle, look, onClose, children }: PanelProps): ReactNode {
+export function Panel({ title, subtitle, look, closeLabel = 'Close', onClose, children }: PanelProps): ReactNode {
   const wide = useWideWindow();
   const panel = useRef<ViewInstance>(null);
   const close = useLatest(onClose);
@@ -59,7 +60,7 @@ export function Panel({ title, subtitle, look, onClose, children }: PanelProps):
                 {subtitle}
               </Text>
             </Fill>
-            <IconButton label="Close" icon={X} onPress={onClose} style={styles.close} />
+            <IconButton label={closeLabel} icon={X} onPress={onClose} style={styles.close} />
           </Row>
           {children}
         </View>

@@ -52,9 +52,8 @@ function openingCamera(stage: Stage, layout: GraphLayout, chosen: TalentNode | u
   return cameraAt(stage, { x: layout.width / 2, y: 0 }, scale, { x: 0, y: -stage.view.height / 2 });
 }
 
-function Viewport({ view, ...props }: TalentGraphProps & { view: Size }): ReactNode {
+function Viewport({ view, layout, ...props }: TalentGraphProps & { view: Size; layout: GraphLayout }): ReactNode {
   const { tree, taken, unlocked } = props.build;
-  const layout = useMemo(() => layOut(tree, textScale()), [tree]);
   const stage = useMemo((): Stage => {
     const { width, height } = layout;
     const minScale = Math.min(view.width / width, view.height / height, MIN_OPENING_SCALE);
@@ -145,6 +144,8 @@ function Viewport({ view, ...props }: TalentGraphProps & { view: Size }): ReactN
 
 /** A tree's nodes and edges, which pan and zoom. */
 export function TalentGraph(props: TalentGraphProps): ReactNode {
+  const { tree } = props.build;
+  const graph = useMemo(() => layOut(tree, textScale()), [tree]);
   const [view, setView] = useState<Size | null>(null);
   return (
     <View
@@ -154,7 +155,7 @@ export function TalentGraph(props: TalentGraphProps): ReactNode {
         layout.width > 0 && setView({ width: layout.width, height: layout.height })
       }
     >
-      {view && <Viewport {...props} view={view} />}
+      {view && <Viewport {...props} view={view} layout={graph} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import * as lookup from './lookup';
 import * as map from './map';
 import * as planners from './planners';
 import type { RecordKind } from './record-kind';
+import * as route from './route';
 import * as settings from './settings';
 import * as tiers from './tiers';
 
@@ -28,6 +29,7 @@ export const RECORD_KINDS: RecordKind<unknown>[] = [
   planners.openTalentPlanPreference,
   planners.neededItemRecords,
   planners.ownedItemRecords,
+  route.routePreference,
   settings.dayResetPreference,
   settings.themePreference,
   tiers.tierListRecords,

@@ -1,0 +1,50 @@
+import { mapPack } from '@test/map-pack';
+import { MINIMAL_PACK } from '@test/pack-source';
+import { buildPack, phone, renderApp, restartApp } from '@test/render-app';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const pack = buildPack(mapPack());
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('acceptance checks 3 and 6: with no network the map draws, and a chest lists its drops', async () => {
+  phone().isConnected = false;
+  await renderApp('/map?marker=oak', { pack });
+  await fireEvent(await screen.findByTestId('map frame'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 600 } },
+  });
+  expect((await screen.findAllByTestId('map tile', { includeHiddenElements: true })).length).toBeGreaterThan(0);
+  expect(await screen.findByRole('heading', { name: 'One of 2' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Guaranteed' })).toBeOnTheScreen();
+  await press('Mark done');
+  await restartApp('/map');
+  expect(await screen.findByRole('button', { name: 'Progress: 1/5 done' })).toBeOnTheScreen();
+  expect(phone().requests).toEqual([]);
+});
+
+test('a route through the filter goes on after an update has removed one of its stops', async () => {
+  await renderApp('/map?item=materials:gem', { pack });
+  await screen.findByRole('button', { name: 'Progress: 0/3 done' });
+  await press('Plan a route');
+  await press('Start route');
+  await restartApp('/map', { pack: buildPack(mapPack({ update: 'trimmed' })) });
+  const titles = [];
+  for (const stop of [1, 2, 3]) {
+    await screen.findByText(`Stop ${stop} of 3`);
+    titles.push(screen.getByRole('heading', { name: /Chest|Removed/ }).children[0]);
+    await press('Skip');
+  }
+  expect(new Set(titles)).toEqual(new Set(['Oak Chest', 'Ash Chest', 'Removed in update']));
+});
+
+test('a route for the needs names what the markers cannot supply', async () => {
+  await renderApp('/needs?add=materials:gem', { pack });
+  await fireEvent.press(await screen.findByRole('link', { name: 'Plan a route' }));
+  expect(await screen.findByText('3 stops')).toBeOnTheScreen();
+  expect(screen.getByText(/^1 × Gem\. Too few markers are left here/)).toBeOnTheScreen();
+});
+
+test('a pack without maps says so', async () => {
+  await renderApp('/map', { pack: buildPack(MINIMAL_PACK) });
+  expect(await screen.findByRole('heading', { name: 'No maps' })).toBeOnTheScreen();
+});

@@ -1,0 +1,134 @@
+import { sumBy } from 'es-toolkit/math';
+import { type ReactNode, useCallback } from 'react';
+import { itemYieldsQuery } from '@/data/content/item-yields';
+import { useContent, useDocument } from '@/data/content/use-content';
+import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
+import {
+  type LayerTravel,
+  legsOf,
+  MAX_NEEDS_STOPS,
+  MAX_ROUTE_STOPS,
+  type RoutePlan,
+  routeForNeeds,
+  routeThrough,
+} from '@/rules/route-plan';
+import type { Work } from '@/rules/work';
+import type { EntryKey } from '@/schema/entry-key';
+import type { Point } from '@/schema/map-index';
+import { Notice } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { REMOVED_IN_UPDATE } from '@/ui/entry-link';
+import { formatCount, formatNumber } from '@/ui/format';
+import { Column } from '@/ui/layout';
+import { Heading, Text } from '@/ui/text';
+import { useWork } from '@/ui/use-work';
+
+export interface PreviewProps {
+  markers: LayerMarkers;
+  start: Point;
+  travel: LayerTravel;
+  onStart: (stops: number[]) => void;
+}
+
+type Yields = Awaited<ReturnType<typeof itemYieldsQuery.run>>;
+type Needs = ReadonlyMap<EntryKey, number>;
+
+function Planned({
+  plan,
+  children,
+  ...props
+}: PreviewProps & { plan: () => Work<RoutePlan>; children?: (plan: RoutePlan) => ReactNode }): ReactNode {
+  const outcome = useWork(plan);
+  if (outcome.status !== 'done') {
+    return (
+      <Notice
+        label={outcome.status === 'working' ? 'Planning…' : 'This route takes too long to plan. Try fewer stops.'}
+      />
+    );
+  }
+  const { stops } = outcome.result;
+  const legs = legsOf(
+    props.start,
+    stops.map((at) => props.markers.index.pointAt(at)),
+    props.travel,
+  );
+  const walked = formatNumber(Math.round(sumBy(legs, (leg) => leg.walked)));
+  const jumps = formatCount(legs.filter(({ via }) => via !== null).length, 'fast travel');
+  return (
+    <>
+      {stops.length > 0 && (
+        <>
+          <Column gap="xs" role="status">
+            <Text variant="title" tone="accentText">
+              {formatCount(stops.length, 'stop')}
+            </Text>
+            <Text>{`${walked} on foot, in the map's units, and ${jumps}.`}</Text>
+            <Text variant="caption" tone="muted">
+              Distances are straight lines, and yields are expectations: you may get more or fewer.
+            </Text>
+          </Column>
+          <Button label="Start route" kind="primary" onPress={() => props.onStart(stops)} />
+        </>
+      )}
+      {children?.(outcome.result)}
+    </>
+  );
+}
+
+export function FilterPreview(props: PreviewProps): ReactNode {
+  const { markers, start, travel } = props;
+  const { index, remaining } = markers;
+  const plan = useCallback(() => routeThrough(index, remaining, start, travel), [index, remaining, start, travel]);
+  if (remaining.length === 0) return <Notice label="The current filter has no marker that is not done." />;
+  if (remaining.length <= MAX_ROUTE_STOPS) return <Planned {...props} plan={plan} />;
+  const counts = `${formatNumber(remaining.length)} markers, and a route may have ${formatNumber(MAX_ROUTE_STOPS)}`;
+  return (
+    <Notice
+      kind="accent"
+      label={`The current filter has ${counts}. Hide some types, or choose a region under Progress.`}
+    />
+  );
+}
+
+function Shortfall({ plan, yields, layerId }: { plan: RoutePlan; yields: Yields; layerId: string }): ReactNode {
+  const layers = useDocument('maps') ?? [];
+  const reasonFor = (key: EntryKey): string => {
+    const having = layers.filter(({ id }) => yields.layerIds.get(key)?.has(id));
+    if (having.length === 0) return 'No marker drops it.';
+    if (!having.some(({ id }) => id === layerId)) return `It drops in ${having.map(({ name }) => name).join(' and ')}.`;
+    return `Too few markers are left here, or it takes over ${MAX_NEEDS_STOPS} stops.`;
+  };
+  if (plan.shortfall.size === 0)
+    return <Notice kind="good" label="These stops are expected to cover all your needs." />;
+  return (
+    <Column gap="xs" testID="shortfall">
+      <Heading level={3}>Not on this route</Heading>
+      {Array.from(plan.shortfall as Needs, ([key, missing]) => (
+        <Text
+          key={key}
+        >{`${formatNumber(Math.ceil(missing))} × ${yields.items.get(key)?.name ?? REMOVED_IN_UPDATE}. ${reasonFor(key)}`}</Text>
+      ))}
+    </Column>
+  );
+}
+
+function CoveringRoute({ needs, yields, ...props }: PreviewProps & { needs: Needs; yields: Yields }): ReactNode {
+  const { markers, start, travel } = props;
+  const { index, done } = markers;
+  const plan = useCallback(
+    () => routeForNeeds(index, { needs, yields: yields.byTable, done }, start, travel),
+    [index, needs, yields, done, start, travel],
+  );
+  return (
+    <Planned {...props} plan={plan}>
+      {(result) => <Shortfall plan={result} yields={yields} layerId={index.layer.id} />}
+    </Planned>
+  );
+}
+
+export function NeedsPreview({ needs, ...props }: PreviewProps & { needs: Needs }): ReactNode {
+  const yields = useContent(itemYieldsQuery, [[...needs.keys()]]);
+  if (needs.size === 0)
+    return <Notice label="Nothing is left to gather. Add an item or a talent plan under Tools → Needs." />;
+  return yields && <CoveringRoute {...props} needs={needs} yields={yields} />;
+}

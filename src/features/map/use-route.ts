@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
+import { usePreference } from '@/data/personal/use-records';
+import { fastTravelOf, type Leg, legsOf } from '@/rules/route-plan';
+import { routePreference, type SavedRoute } from '@/schema/personal/route';
+import type { MapRoute } from './sprites';
+
+export interface ActiveRoute {
+  saved: SavedRoute;
+  /** Null for a marker that an update removed. */
+  stops: ({ position: number; leg: Leg } | null)[];
+  /** The stop to go to next, or the number of stops once all are behind. */
+  current: number;
+  drawing: MapRoute;
+}
+
+/** The player's route laid over today's markers, if it is on this layer. */
+export function useRoute({ index, done }: LayerMarkers): ActiveRoute | null {
+  const [saved] = usePreference(routePreference);
+  const onLayer = saved?.layerId === index.layer.id ? saved : null;
+  const { start, markerIds } = onLayer ?? {};
+  const stops = useMemo(() => {
+    if (!start || !markerIds) return [];
+    const positions = markerIds.map((id) => index.positionOf(id));
+    const points = positions.flatMap((at) => (at === undefined ? [] : index.pointAt(at)));
+    const legs = legsOf(start, points, fastTravelOf(index)).reverse();
+    return positions.map((position) => (position === undefined ? null : { position, leg: legs.pop()! }));
+  }, [index, start, markerIds]);
+
+  return useMemo(() => {
+    if (!onLayer) return null;
+    const next = stops.findIndex((stop, order) => order >= onLayer.passed && !(stop && done[stop.position]));
+    const current = next < 0 ? stops.length : next;
+    const legs = stops.slice(current).flatMap((stop) => {
+      if (!stop) return [];
+      const { from, via, to } = stop.leg;
+      if (via === null) return { from, to };
+      const landing = index.pointAt(via);
+      return [
+        { from, to: landing, jump: true },
+        { from: landing, to },
+      ];
+    });
+    const marks = stops.flatMap((stop, order) =>
+      stop
+        ? {
+            ...stop.leg.to,
+            label: `${order + 1}`,
+            done: order < current || done[stop.position] === 1,
+            markerId: index.idAt(stop.position),
+          }
+        : [],
+    );
+    return { saved: onLayer, stops, current, drawing: { legs, stops: marks } };
+  }, [onLayer, stops, index, done]);
+}
