@@ -61,7 +61,6 @@ test.each([0, 4])(
     const ratios = seeds(40)
       .map((seed) => seededCase(seed, 12, travelCount))
       .map((each) => each.planned / exactLength(each));
-    console.log('RATIO exact', travelCount, mean(ratios));
     expect(Math.min(...ratios)).toBeGreaterThan(1 - 1e-9);
     expect(mean(ratios)).toBeLessThan(1.02);
   },
@@ -73,7 +72,6 @@ test.each([0, 4])(
     const ratios = seeds(10)
       .map((seed) => seededCase(seed, 200, travelCount))
       .map((each) => each.planned / nearestNeighbourLength(each));
-    console.log('RATIO nn', travelCount, mean(ratios));
     expect(mean(ratios)).toBeLessThan(0.9);
   },
 );
