@@ -24,6 +24,8 @@ export interface Host {
   interfere: { manifest?: Interference; bundle?: Interference };
   /** The first byte that each request for a bundle asked for. */
   offsets: number[];
+  /** The path of every request so far. */
+  requests: string[];
   publish(pack: string): void;
   stop(): Promise<void>;
 }
@@ -47,6 +49,7 @@ export async function startHost(pack: string, webApp = scratchFolder()): Promise
   const proxy = createServer(({ url = '/', headers: asked }, response) => {
     const ask: Exchange['ask'] = async (headers = asked) =>
       (await once(get(server.url + url, { headers, agent: false }), 'response'))[0];
+    host.requests.push(url);
     const isBundle = url.endsWith('.zip');
     if (isBundle) host.offsets.push(Number(asked.range?.match(/\d+/)?.[0] ?? 0));
     const interference = isBundle ? host.interfere.bundle : url.startsWith('/pack/') && host.interfere.manifest;
@@ -60,6 +63,7 @@ export async function startHost(pack: string, webApp = scratchFolder()): Promise
     manifestUrl: `${url}/pack/manifest.json`,
     interfere: {},
     offsets: [],
+    requests: [],
     publish(next) {
       for (const name of readdirSync(published)) rmSync(join(published, name));
       cpSync(next, published, { recursive: true });
