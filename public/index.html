@@ -43,6 +43,9 @@
         visibility: hidden;
         content-visibility: hidden;
       }
+      [data-drawn]::before {
+        content: attr(data-drawn);
+      }
     </style>
   </head>
   <body>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { drawnText } from '@/platform/drawn-text';
 import { DISPLAY_FONT, inkOn } from './theme';
 
 interface MonogramProps {
@@ -21,9 +22,8 @@ export function Monogram({ name, size, color, letters = 1 }: MonogramProps): Rea
       <Text
         allowFontScaling={false}
         style={[styles.letters, { fontSize: Math.round(size * 0.48) }, color !== undefined && { color: inkOn(color) }]}
-      >
-        {Array.from(name).slice(0, letters).join('')}
-      </Text>
+        {...drawnText(Array.from(name).slice(0, letters).join(''))}
+      />
     </View>
   );
 }

@@ -16,7 +16,7 @@ const slideLevel = (level) => fireEvent(screen.getByLabelText('Level'), 'valueCh
 
 test('acceptance check 4: figures follow the level, which is remembered; a form does not carry over', async () => {
   await renderApp('/', { pack });
-  await fireEvent.press(await screen.findByRole('link', { name: 'Evenpaw, #001, Fire' }));
+  await fireEvent.press(await screen.findByRole('link', { name: '#001, Evenpaw, Fire' }));
   await screen.findByTestId('Combat Power');
   expect(figures()).toEqual([18, 7, 3]);
   await slideLevel(60);

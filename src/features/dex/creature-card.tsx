@@ -24,7 +24,8 @@ export const CreatureCard = memo(function CreatureCard({ creature, caught, showT
   const elements = useElements(creature.elements);
   const number = formatDexNumber(creature.number);
   const total = showTotal ? `Total ${baseTotal(creature.stats)}` : null;
-  const facts = [creature.name, number, ...elements.map(({ name }) => name), total, caught && 'caught'];
+  // The words on the card come first and in their order, so that voice control finds it by what it shows.
+  const facts = [number, creature.name, total, ...elements.map(({ name }) => name), caught && 'caught'];
   return (
     <Touchable
       testID="creature-card"
