@@ -1,7 +1,7 @@
-import { router, useFocusEffect, useNavigation } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactNode, useCallback } from 'react';
+import { createContext, type ReactNode, use, useCallback } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
@@ -25,13 +25,11 @@ export interface ScreenProps {
 }
 
 /** Whether the tabs were opened above another screen, as when a creature's page shows it on the map. */
-function useOpenedFromAnotherScreen(): boolean {
-  return (useNavigation().getParent()?.getState()?.index ?? 0) > 0 && router.canDismiss();
-}
+export const TabsPushed = createContext(false);
 
 function Header({ title, parent, actions, width = 'text' }: Omit<ScreenProps, 'children'>): ReactNode {
   const { pack } = useCatalog();
-  const hasBack = useOpenedFromAnotherScreen() || parent !== undefined;
+  const hasBack = use(TabsPushed) || parent !== undefined;
   useFocusEffect(useCallback(() => setPageTitle(`${title} · ${APP_NAME}`), [title]));
   const goBack = (): void => (router.canGoBack() ? router.back() : router.replace(parent ?? '/'));
   return (
