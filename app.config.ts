@@ -61,7 +61,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    // React shows a split route no sooner than 300 ms after it was asked for, even from the cache.
+    ['expo-router', { sitemap: false, asyncRoutes: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: NIGHT }],
     './plugins/with-no-cloud-backup',
   ],

@@ -1,7 +1,8 @@
 module.exports = (api) => {
-  api.cache(true);
+  // The web has its own styles: see src/platform/web-styles.ts.
+  const isWeb = api.caller((caller) => caller?.platform === 'web');
   return {
     presets: ['babel-preset-expo'],
-    plugins: [['react-native-unistyles/plugin', { root: 'src' }]],
+    plugins: isWeb ? [] : [['react-native-unistyles/plugin', { root: 'src' }]],
   };
 };

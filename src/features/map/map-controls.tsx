@@ -94,8 +94,7 @@ export function MapControls({ markers, settings, change, panelOpen, onOpen, ...p
 const floating = { boxShadow: FLOATING_SHADOW, pointerEvents: 'auto' } as const;
 
 const styles = StyleSheet.create(({ colors }) => ({
-  // CSS has no box-none, but there a child can take back what its parent gave up.
-  seeThrough: { pointerEvents: 'box-none', _web: { pointerEvents: 'none' } },
+  seeThrough: { pointerEvents: 'box-none' },
   controls: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
   top: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.md, paddingBottom: space.sm },
   bottom: {
