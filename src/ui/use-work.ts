@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { Work } from '@/rules/work';
+import { SLICE_MILLISECONDS, type Work } from '@/rules/work';
 
-const SLICE_MILLISECONDS = 8;
 /** Five seconds of work. An ordinary search takes a few slices; a big team in a big pack may never end. */
 const MAX_SLICES = 625;
 
