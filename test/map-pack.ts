@@ -1,5 +1,3 @@
-import { plainSvg } from './pack-source';
-
 const CHESTS = {
   oak: 'oak,isle,chest,Oak Chest,-500,250,north,,loot,never',
   ash: 'ash,isle,chest,Ash Chest,500,250,north,,loot,never',
@@ -7,10 +5,8 @@ const CHESTS = {
 };
 
 /** One red mark on a blue image, where the Oak Chest stands: a quarter across and three eighths down. */
-const IMAGE = plainSvg(2048, 2048, '#0000ff').replace(
-  '</svg>',
-  '<rect x="504" y="760" width="16" height="16" fill="#ff0000"/></svg>',
-);
+const IMAGE = `<svg xmlns="http://www.w3.org/2000/svg" width="2048" height="2048">
+<rect width="100%" height="100%" fill="#0000ff"/><rect x="504" y="760" width="16" height="16" fill="#ff0000"/></svg>`;
 
 interface Variant {
   /** `moved` reorders, moves and renames the chests; `trimmed` lacks the Elm Chest. */

@@ -1,5 +1,5 @@
 import { mapPack } from '@test/map-pack';
-import { MINIMAL_PACK } from '@test/pack-source';
+import { plannerPack } from '@test/planner-pack';
 import { buildPack, phone, renderApp, restartApp } from '@test/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -45,6 +45,6 @@ test('a route for the needs names what the markers cannot supply', async () => {
 });
 
 test('a pack without maps says so', async () => {
-  await renderApp('/map', { pack: buildPack(MINIMAL_PACK) });
+  await renderApp('/map', { pack: buildPack(plannerPack()) });
   expect(await screen.findByRole('heading', { name: 'No maps' })).toBeOnTheScreen();
 });

@@ -56,7 +56,7 @@ function NeededDrops({ tableId }: { tableId: string }): ReactNode {
 }
 
 function describeLeg(index: MarkerIndex, { via, to, walked }: Leg): string {
-  const walk = `${formatNumber(Math.round(walked))} to ${formatPoint(to)}.`;
+  const walk = `to ${formatPoint(to)} (distance ${formatNumber(Math.round(walked))}).`;
   return via === null ? `Walk ${walk}` : `Fast travel to ${index.factAt('name', via)}, then walk ${walk}`;
 }
 

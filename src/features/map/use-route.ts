@@ -31,15 +31,13 @@ export function useRoute({ index, done }: LayerMarkers): ActiveRoute | null {
     if (!onLayer) return null;
     const next = stops.findIndex((stop, order) => order >= onLayer.passed && !(stop && done[stop.position]));
     const current = next < 0 ? stops.length : next;
-    const legs = stops.slice(current).flatMap((stop) => {
+    const legs = stops.slice(current).flatMap((stop, ahead): MapRoute['legs'] => {
       if (!stop) return [];
       const { from, via, to } = stop.leg;
-      if (via === null) return { from, to };
+      if (via === null) return [{ from, to }];
       const landing = index.pointAt(via);
-      return [
-        { from, to: landing, jump: true },
-        { from: landing, to },
-      ];
+      // Only the next jump is drawn: all of them would criss-cross the map.
+      return [...(ahead === 0 ? [{ from, to: landing, jump: true }] : []), { from: landing, to }];
     });
     const marks = stops.flatMap((stop, order) =>
       stop
