@@ -42,8 +42,13 @@ function toProgress<Value>(values: Value[], counts: Uint32Array): Map<Value, Pro
 /** One pass over the layer. Each test runs once for each distinct value, and a marker only looks its answers up. */
 export function filterMarkers(index: MarkerIndex, filter: MarkerFilter, done: Uint8Array): FilteredMarkers {
   const { search, hiddenSpawns } = filter;
-  const test = <Fact extends MarkerFact>(fact: Fact, passes: (value: Marker[Fact]) => boolean): Uint8Array =>
-    Uint8Array.from(index.facts[fact].values, (value) => Number(passes(value)));
+  const test = <Fact extends MarkerFact>(fact: Fact, passes: (value: Marker[Fact]) => boolean): Uint8Array => {
+    const { values } = index.facts[fact];
+    // Not `Uint8Array.from`, whose iterator takes as long over a few thousand values as the whole pass below.
+    const answers = new Uint8Array(values.length);
+    for (let pick = 0; pick < values.length; pick++) if (passes(values[pick] as Marker[Fact])) answers[pick] = 1;
+    return answers;
+  };
   const typeShown = test('type', (type) => !filter.hiddenTypes.includes(type));
   const inRegion = test('regionId', (id) => filter.regionId === null || id === filter.regionId);
   const nameFound = test('name', (name) => search?.names?.has(name) === true);

@@ -94,16 +94,17 @@ export function selectedSprite({ markers, pins, selection }: Scene): Sprite | un
 function placeLabels(labels: Sprite[], things: Sprite[], pixelsPerPoint: number): Sprite[] {
   const halfWidth = ({ picture, text }: Sprite): number =>
     (picture?.size ?? (text?.value.length ?? 0) * LABEL_POINTS_PER_LETTER) / 2;
-  const overlap = (label: Sprite, other: Sprite): boolean =>
-    Math.abs(label.pixel.y - other.pixel.y) <
-      ((LABEL_SIZE + (other.picture?.size ?? LABEL_SIZE)) / 2) * pixelsPerPoint &&
+  const inLine = (label: Sprite, other: Sprite): boolean =>
     Math.abs(label.pixel.x - other.pixel.x) < (halfWidth(label) + halfWidth(other)) * pixelsPerPoint;
+  const level = (label: Sprite, other: Sprite): boolean =>
+    Math.abs(label.pixel.y - other.pixel.y) < ((LABEL_SIZE + (other.picture?.size ?? LABEL_SIZE)) / 2) * pixelsPerPoint;
   const placed: Sprite[] = [];
   for (const label of labels) {
     const { x, y } = label.pixel;
     const spots = LABEL_SHIFTS.map((shift) => ({ ...label, pixel: { x, y: y + shift * pixelsPerPoint } }));
-    const free = spots.filter((spot) => !placed.some((other) => overlap(spot, other)));
-    const best = minBy(free, (spot) => things.filter((thing) => overlap(spot, thing)).length);
+    const free = spots.filter((spot) => !placed.some((other) => level(spot, other) && inLine(spot, other)));
+    const inTheWay = things.filter((thing) => inLine(label, thing));
+    const best = minBy(free, (spot) => inTheWay.filter((thing) => level(spot, thing)).length);
     if (best && placed.push(best) === MAX_LABELS) break;
   }
   return placed;
