@@ -16,7 +16,6 @@ export function TabsLayout(): ReactNode {
   const pushed = useNavigationState((stack) => stack.routes[0]?.key !== key);
   return (
     <TabsPushed value={pushed}>
-      {' '}
       <Tabs
         tabBar={noTabBar}
         backBehavior="history"
