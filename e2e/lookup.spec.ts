@@ -76,7 +76,7 @@ test('player case: a form that overrides only HP moves the figures, and nothing 
   const usualBar = await hpBar();
   await page.getByRole('radio', { name: 'Stout' }).click();
   await expect.poll(() => figures(page)).toEqual([375, 165, 165, 165, 165, 165, 151]);
-  expect((await hpBar()) / usualBar).toBeCloseTo(375 / 235, 1);
+  await expect.poll(async () => (await hpBar()) / usualBar).toBeCloseTo(375 / 235, 1);
   await expect(page.getByText('<img src=x onerror=alert(1)>')).toBeVisible();
 
   await page.getByRole('link', { name: /Middling/ }).click();

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 // The package's index would bundle every kind of chart.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
@@ -14,8 +14,7 @@ interface ColumnChartProps {
   height: number;
 }
 
-/** Bars in columns of equal width. Decoration only: print each column's name and number in a row below it. */
-export function ColumnChart({ columns, max, height }: ColumnChartProps): ReactNode {
+const Bars = memo(function Bars({ columns, max, height }: ColumnChartProps): ReactNode {
   const [width, setWidth] = useState(0);
   const slot = width / columns.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.66);
@@ -53,6 +52,12 @@ export function ColumnChart({ columns, max, height }: ColumnChartProps): ReactNo
       )}
     </View>
   );
+});
+
+/** Bars in columns of equal width. Decoration only: print each column's name and number in a row below it. */
+export function ColumnChart({ columns, ...size }: ColumnChartProps): ReactNode {
+  // The chart is slow to draw, so it follows the numbers instead of holding them up.
+  return <Bars {...size} columns={useDeferredValue(columns)} />;
 }
 
 const styles = StyleSheet.create(({ colors }) => ({

@@ -83,6 +83,7 @@ export function Picker<Item extends Named>({
       </View>
       <FlashList
         data={matches}
+        drawDistance={100}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <>{row(item)}</>}
         keyboardShouldPersistTaps="handled"

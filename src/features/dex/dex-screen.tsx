@@ -19,6 +19,8 @@ import { dexFiltersAtom, dexOrderAtom, filterCreatures, NO_FILTERS, sortCreature
 import { FilterBar } from './filter-bar';
 
 const LIST_PADDING = { paddingHorizontal: space.md, paddingBottom: space.lg };
+/** About one row beyond the screen. The list draws its rows in one go, so each more adds to launch and to every filter. */
+const DRAW_DISTANCE = 100;
 const KEEP_NO_POSITION = { disabled: true };
 
 export function DexScreen(): ReactNode {
@@ -44,6 +46,7 @@ export function DexScreen(): ReactNode {
         testID="dex-grid"
         data={shown}
         numColumns={columns}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(creature) => creature.id}
         renderItem={({ item }) => <CreatureCard creature={item} caught={hasAny(item)} showTotal={order === 'total'} />}
         contentContainerStyle={LIST_PADDING}
