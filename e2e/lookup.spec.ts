@@ -196,3 +196,25 @@ test('a real, partial pack shows its own facts and nothing invented', async ({ p
   await page.getByRole('radio').nth(1).click();
   await expect(page.getByTestId('creature-elements')).not.toHaveText(usual!);
 });
+
+test('a tab leads back to its own screen, however many links were followed', async ({ app }) => {
+  const back = app.getByRole('button', { name: 'Back' });
+  const card = app.getByTestId('creature-card').filter({ hasText: '#013' });
+  await card.click();
+  await app.getByRole('link', { name: 'Where to find' }).click();
+  await expect(tab(app, 'Map')).toHaveAttribute('aria-current', 'page');
+  await back.click();
+  await expect(tab(app, 'Dex')).toHaveAttribute('aria-current', 'page');
+
+  await app.getByRole('link', { name: 'Catch chance' }).click();
+  await expect(app.getByRole('heading', { level: 1, name: 'Catch' })).toBeVisible();
+  await tab(app, 'Dex').click();
+  await expect(card).toBeInViewport({ ratio: 0.9 });
+  await expect(back).toBeHidden();
+
+  await reload(app, '/needs');
+  await expect(tab(app, 'Tools')).toHaveAttribute('aria-current', 'page');
+  await tab(app, 'Search').click();
+  await expect(app.getByRole('searchbox')).toBeVisible();
+  await expect(back).toBeHidden();
+});

@@ -1,10 +1,9 @@
-import { router, usePathname } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Compass from 'lucide-react-native/icons/compass';
 import MapGlyph from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import Target from 'lucide-react-native/icons/target';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { CURRENT_LINK_PROPS } from '@/platform/link-press';
@@ -13,6 +12,7 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { leaf, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useTabNavigation } from './use-tab-navigation';
 
 const TABS = [
   { path: '/', label: 'Dex', glyph: BookOpen },
@@ -22,23 +22,12 @@ const TABS = [
   { path: '/search', label: 'Search', glyph: Search },
 ] as const;
 
-const TOOL_PATH = /^\/(teams|compare|elements|eggs|talents|tiers|needs|collection)\b/;
-
 /** Five labels larger than this do not fit a small phone, so the icons stand alone. */
 const MAX_LABEL_SCALE = 1.4;
 
 /** Sits outside the navigators, so that a tab is one tap away however deep the player has followed links. */
 export function TabBar({ rail }: { rail: boolean }): ReactNode {
-  const path = usePathname();
-  const onTab = TABS.some((tab) => tab.path === path);
-  const [lastTab, setLastTab] = useState('/');
-  const current = onTab ? path : TOOL_PATH.test(path) ? '/tools' : lastTab;
-  if (current !== lastTab) setLastTab(current);
-
-  const open = (target: string): void => {
-    if (!onTab) router.dismissTo(target);
-    else if (target !== path) router.navigate(target);
-  };
+  const { current, open } = useTabNavigation();
   const labelled = rail || textScale() <= MAX_LABEL_SCALE;
   return (
     <View role="navigation" aria-label="Tabs" style={rail ? styles.rail : styles.bar}>
