@@ -85,9 +85,9 @@ it('reads a curve as straight lines, flat beyond its ends', () => {
   expect([-99, -25, 0, 15, 99].map((gap) => factorAt(rules.gapCurve, gap))).toEqual([0.5, 0.5, 1, 1.3, 1.3]);
 });
 
-it('counts the fewest throws that reach 90%', () => {
+it('counts the fewest throws that reach 90%', async () => {
   expect([0, 0.8999, 0.9, 1].map(throwsNeeded)).toEqual([null, 2, 1, 1]);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer({ min: 1, max: 8999 }), (basisPoints) => {
       const miss = 1 - basisPoints / 10_000;
       const throws = throwsNeeded(basisPoints / 10_000)!;

@@ -26,10 +26,10 @@ describe('game day', () => {
     expect(next).toBe(Date.parse('2026-03-08T03:00-04:00'));
   });
 
-  it('finds the first minute of the next day', () => {
+  it('finds the first minute of the next day', async () => {
     const instants = fc.integer({ min: Date.UTC(2024, 0), max: Date.UTC(2030, 0) });
     const zones = fc.constantFrom('UTC', 'Europe/Berlin', 'Australia/Lord_Howe', 'Pacific/Kiritimati', null);
-    fc.assert(
+    await fc.assert(
       fc.property(instants, fc.constantFrom('00:00', '02:30', '23:59'), zones, (instant, time, zone) => {
         const reset = { time, zone };
         const next = nextResetAfter(instant, reset);

@@ -45,13 +45,13 @@ describe('talent plans', () => {
     expect(dropNode(tree, ['gone', 'crown'], 'left').sort()).toEqual(['gone', 'right', 'root']);
   });
 
-  it('never holds a node without its prerequisites, and drops no more than it must', () => {
+  it('never holds a node without its prerequisites, and drops no more than it must', async () => {
     const trees = fc
       .array(fc.array(fc.nat(), { maxLength: 3 }), { minLength: 1, maxLength: 25 })
       .map((picks) =>
         treeOf(picks.map((each, at) => node(`${at}`, at === 0 ? [] : each.map((pick) => `${pick % at}`)))),
       );
-    fc.assert(
+    await fc.assert(
       fc.property(trees, fc.array(fc.nat()), (random, taps) => {
         let planned: string[] = [];
         for (const tap of taps) {

@@ -20,7 +20,7 @@ function everyFill(roster: Fighter[], slots: number): Fighter[][] {
 }
 
 describe('completing a team', () => {
-  it('ranks the same as trying every fill', () => {
+  it('ranks the same as trying every fill', async () => {
     const scenario = fc.record({
       seed: fc.nat(),
       creatureCount: fc.integer({ min: 8, max: 17 }),
@@ -29,7 +29,7 @@ describe('completing a team', () => {
       level: fc.option(fc.integer({ min: 1, max: 60 })),
       count: fc.integer({ min: 1, max: 3 }),
     });
-    fc.assert(
+    await fc.assert(
       fc.property(scenario, ({ seed, creatureCount, elementCount, memberCount, level, count }) => {
         const { rules, creatures, attacks } = inventWorld(seed, creatureCount, elementCount);
         const roster = rosterOf(creatures, attacks, level);

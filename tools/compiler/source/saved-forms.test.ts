@@ -238,9 +238,9 @@ describe('a number that reads two ways', () => {
   });
 });
 
-it('reads any number as these locales write it', () => {
+it('reads any number as these locales write it', async () => {
   const locales = fc.constantFrom(['en', '.'], ['en-IN', '.'], ['de-CH', '.'], ['de', ','], ['fr', ','], ['sv', ',']);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer(), locales, (thousandths, [locale, mark]) => {
       expect(parseNumber((thousandths / 1000).toLocaleString(locale), mark)).toBe(thousandths / 1000);
     }),
