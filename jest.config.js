@@ -6,11 +6,9 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@exodus',
-  '@gorhom',
   '@shopify',
   'gifted-charts-core',
   'jotai',
-  'kdbush',
   'kysely',
   'lucide-react-native',
 ];

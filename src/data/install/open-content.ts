@@ -20,6 +20,8 @@ const TABLES: (keyof ContentTables)[] = [
   'drops',
   'itemFlows',
   'markerSources',
+  'markerColumns',
+  'searchKeys',
 ];
 
 const name = z.string().check(z.minLength(1));

@@ -1,10 +1,11 @@
-import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { scratchFolder } from '@test/packs';
 import { phone, renderApp, restartApp } from '@test/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { PACKS_DIRECTORY } from '@/platform/pack-layout';
 
 const BACKUP = resolve('test/fixtures/personal/v1.json');
 
@@ -49,6 +50,15 @@ test('acceptance check 12: clearing removes every record and keeps the game data
   await restartApp('/teams');
   expect((await screen.findAllByText('Alpha hunters'))[0]).toBeOnTheScreen();
   expect(phone().requests).toEqual([]);
+});
+
+test('player case: with personal data but no bundle, first load comes first and the records then show whole', async () => {
+  await renderApp('/settings');
+  await importBackup(BACKUP);
+  rmSync(join(phone().documents, PACKS_DIRECTORY), { recursive: true });
+  await restartApp('/teams');
+  expect(await screen.findByRole('button', { name: /^Slot 1: .*Sylvarch/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/Removed in update/)).toBeNull();
 });
 
 test('a file past the size limit is refused', async () => {
