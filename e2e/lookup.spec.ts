@@ -218,3 +218,11 @@ test('a tab leads back to its own screen, however many links were followed', asy
   await expect(app.getByRole('searchbox')).toBeVisible();
   await expect(back).toBeHidden();
 });
+
+test('Space and Enter both work a checkbox', async ({ app }) => {
+  const flame = app.getByRole('checkbox', { name: 'Flame' });
+  await flame.press('Space');
+  await expect(flame).toBeChecked();
+  await flame.press('Enter');
+  await expect(flame).not.toBeChecked();
+});

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
-import { textScale } from '@/platform/text-size';
+import { textScale, textSize } from '@/platform/text-size';
 import { STAT_KEYS, type Stats } from '@/schema/stats';
 import { ColumnChart } from '@/ui/column-chart';
 import { Text } from '@/ui/text';
@@ -11,6 +11,8 @@ import { space, tint } from '@/ui/theme';
 const HEIGHT = 72;
 /** Above this text size, six labels do not fit side by side. */
 const MAX_COLUMN_SCALE = 1.2;
+/** In a narrower window they fit only in smaller letters. */
+const MIN_ROOMY_WIDTH = 360;
 
 interface BarsProps {
   stats: Stats;
@@ -26,6 +28,7 @@ const Bars = memo(function Bars({ stats, max, color }: BarsProps): ReactNode {
 export function StatChart({ stats, ceiling, max, color }: BarsProps & { ceiling?: Stats }): ReactNode {
   const { statLabels } = useCatalog().pack;
   const cell = textScale() > MAX_COLUMN_SCALE ? styles.wideCell : styles.cell;
+  const tight = useWindowDimensions().width < MIN_ROOMY_WIDTH && textScale() <= MAX_COLUMN_SCALE;
   return (
     <View>
       {ceiling && (
@@ -42,7 +45,7 @@ export function StatChart({ stats, ceiling, max, color }: BarsProps & { ceiling?
             <Text variant="name" center testID={`stat-${key}`}>
               {stats[key]}
             </Text>
-            <Text variant="caption" tone="muted" center>
+            <Text variant="caption" tone="muted" center style={tight && styles.tightLabel}>
               {statLabels[key]}
             </Text>
           </View>
@@ -56,5 +59,6 @@ const styles = StyleSheet.create({
   behind: { position: 'absolute', top: 0, left: 0, right: 0 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: space.xs },
   cell: { flex: 1 },
+  tightLabel: { fontSize: textSize(11) },
   wideCell: { width: '50%' },
 });
