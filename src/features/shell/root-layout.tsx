@@ -30,6 +30,8 @@ export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
   return (
     <View style={[styles.app, wide && styles.wideApp]}>
       <StatusBar style={colors.text === themes.dark.colors.text ? 'light' : 'dark'} />
+      {/* The rail comes first for the keyboard, as it does for the eye. */}
+      {usable && wide && <TabBar rail />}
       <View role="main" style={styles.main}>
         <Stack
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
@@ -43,7 +45,7 @@ export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
         )}
         <ToastHost />
       </View>
-      {usable && <TabBar rail={wide} />}
+      {usable && !wide && <TabBar rail={false} />}
       {opened && <ChosenTheme />}
       {opened && <SavingMarker />}
       <DialogHost />
@@ -58,7 +60,7 @@ const styles = StyleSheet.create(({ colors }, runtime) => ({
     paddingRight: runtime.insets.right,
     backgroundColor: colors.background,
   },
-  wideApp: { flexDirection: 'row-reverse' },
+  wideApp: { flexDirection: 'row' },
   main: { flex: 1 },
   cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.background },
 }));
