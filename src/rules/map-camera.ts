@@ -135,7 +135,7 @@ export function positionFromCamera(layer: LayerGeometry, camera: Camera): MapPos
   return { ...toGame(layer, viewToPixel(camera, VIEW_MIDDLE)), span: camera.scale * layer.width };
 }
 
-export function levelAt(maxZoom: number, scale: number): number {
+function levelAt(maxZoom: number, scale: number): number {
   'worklet';
   return within(Math.floor(Math.log2((cellSide(maxZoom, 0) * scale) / MIN_CELL_POINTS)), 0, DEEPEST_LEVEL);
 }

@@ -22,7 +22,7 @@ export interface Cluster {
 }
 
 /** A cell with more markers than this is always a cluster, which bounds what a screen can hold. */
-export const MAX_LONE_MARKERS = 5;
+const MAX_LONE_MARKERS = 5;
 /** A cluster stays this far inside its cell, so that it never covers the next one. */
 const CLUSTER_INSET_POINTS = 18;
 /** A cluster's place and colours come from this many members, however many it has. */

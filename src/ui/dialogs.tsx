@@ -25,7 +25,7 @@ interface TextRequest {
   allowEmpty?: boolean;
 }
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 const dialogAtom = atom<ReactNode>(null);
 

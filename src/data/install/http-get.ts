@@ -2,7 +2,7 @@ import { isOffline, request } from '@/platform/network';
 import { installError, type InstallFault } from './install-error';
 
 /** How long a server may send nothing. A slow download has no limit as long as bytes keep coming. */
-export const SILENCE_LIMIT_MS = 20_000;
+const SILENCE_LIMIT_MS = 20_000;
 
 export interface Reply {
   response: Response;

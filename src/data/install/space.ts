@@ -2,7 +2,7 @@ import { files } from '@/platform/files';
 import { InstallError, installError, reasonOf } from './install-error';
 
 /** For the zip, and for what it unpacks to. */
-export const LARGEST_PACK_BYTES = 2e9;
+const LARGEST_PACK_BYTES = 2e9;
 const NEARLY_FULL_BYTES = 1e6;
 
 export function assertWithinLimit(bytes: number): void {

@@ -60,7 +60,7 @@ const LABEL_SHIFTS = [0, -8, 8, -16, 16, -24, 24, -32, 32];
 const MAX_LABELS = 40;
 
 /** At most four characters, which is what a cluster has room for. */
-export function formatClusterCount(count: number): string {
+function formatClusterCount(count: number): string {
   if (count < 1000) return String(count);
   if (count < 10_000) return `${Math.floor(count / 100) / 10}k`;
   return count < 1_000_000 ? `${Math.floor(count / 1000)}k` : `${Math.floor(count / 1_000_000)}M`;
@@ -82,7 +82,7 @@ function pinSprite(layer: MapLayer, id: string, pin: MapPin): Sprite {
 }
 
 /** The chosen marker is drawn even when it is filtered out or inside a cluster. */
-export function selectedSprite({ markers, pins, selection }: Scene): Sprite | undefined {
+function selectedSprite({ markers, pins, selection }: Scene): Sprite | undefined {
   if (!selection) return undefined;
   const pin = pins.get(selection.id);
   if (selection.kind === 'pin') return pin && pinSprite(markers.index.layer, selection.id, pin);

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 import { createNoise2D } from 'simplex-noise';
 import { nth, type Random } from '../random';
-import type { Site, World } from './worlds';
+import type { World } from './worlds';
 
 /** Cells along each side of a world. */
 export const GRID = 512;
@@ -35,10 +35,6 @@ export function cellAt({ u, v }: Point): number {
 
 export function distance(a: Point, b: Point): number {
   return Math.sqrt((a.u - b.u) ** 2 + (a.v - b.v) ** 2);
-}
-
-export function siteAt({ world, site }: Terrain, cell: number): Site {
-  return nth(world.sites, site[cell] ?? 0);
 }
 
 /** Land grows outwards from each region's site, so every region exists whatever the seed. */
