@@ -278,3 +278,23 @@ test('offline, a talent plan leads to a needs list, a route and ticked markers',
   await button(app, 'Undo last stop').tap();
   await expect(button(app, new RegExp(`^Progress: ${count - 1}/`))).toBeVisible();
 });
+
+test('a long press opens a new pin, which stays until a tap beside it', async ({
+  page,
+  server,
+  buildPack,
+  context,
+}) => {
+  await server.serve({ pack: await buildPack(mapPack()) });
+  await reload(page, '/map');
+  await expect(page.getByTestId('map tile').first()).toBeVisible();
+  const input = await context.newCDPSession(page);
+  const form = page.getByRole('heading', { name: 'New pin' });
+  await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 40, y: 300 }] });
+  await expect(form).toBeVisible();
+  await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await page.getByRole('textbox', { name: 'X', exact: true }).tap();
+  await expect(form).toBeVisible();
+  await page.touchscreen.tap(40, 300);
+  await expect(form).toBeHidden();
+});

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './button';
@@ -21,6 +21,8 @@ interface SheetProps {
 /** A modal panel, open for as long as it is rendered: at the bottom of a phone, in the middle of a wide window. */
 export function Sheet({ title, onClose, tall = false, footer, children }: SheetProps): ReactNode {
   const wide = useWideWindow();
+  // The long press that opened a sheet can end as a click on the scrim, which must not close it again.
+  const pressBeganOnScrim = useRef(false);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.wideStage]}>
@@ -39,7 +41,13 @@ export function Sheet({ title, onClose, tall = false, footer, children }: SheetP
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </View>
         {/* After the panel, so that focus starts inside the panel. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPressIn={() => (pressBeganOnScrim.current = true)}
+          onPress={() => pressBeganOnScrim.current && onClose()}
+          style={styles.scrim}
+        />
         <ToastHost inSheet />
       </KeyboardAvoidingView>
     </Modal>
