@@ -44,6 +44,30 @@ test('a route for the needs names what the markers cannot supply', async () => {
   expect(screen.getByText(/^1 × Gem\. Too few markers are left here/)).toBeOnTheScreen();
 });
 
+test('a stop that was ticked from its own sheet stays behind after it respawns', async () => {
+  await renderApp('/map?item=materials:ore', { pack });
+  await screen.findByRole('button', { name: 'Progress: 0/1 done' });
+  await press('Plan a route');
+  await press('Start route');
+  await restartApp('/map?marker=vein');
+  await press('Mark done');
+  await press('Close');
+  await screen.findByRole('heading', { name: 'Route finished' });
+  jest.setSystemTime(Date.now() + 16 * 60_000);
+  await restartApp('/map');
+  await screen.findByRole('button', { name: 'Progress: 0/1 done' });
+  expect(screen.getByRole('heading', { name: 'Route finished' })).toBeOnTheScreen();
+});
+
+test('the spawns of a caught creature can be hidden', async () => {
+  await renderApp('/creature/cindle', { pack });
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Caught' }));
+  await restartApp('/map');
+  await press('Progress: 0/5 done');
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Hide caught spawns' }));
+  expect(await screen.findByText('0/4 done')).toBeOnTheScreen();
+});
+
 test('a pack without maps says so', async () => {
   await renderApp('/map', { pack: buildPack(plannerPack()) });
   expect(await screen.findByRole('heading', { name: 'No maps' })).toBeOnTheScreen();

@@ -80,6 +80,11 @@ export function RoutePanel({ index, route: { saved, stops, current }, onStep }: 
     shownStop.current = current;
   }, [current]);
 
+  // A stop that was ticked from its own sheet is behind the player too, also once it has respawned.
+  useEffect(() => {
+    if (current > saved.passed) setRoute((latest) => latest && { ...latest, passed: current });
+  }, [current, saved.passed, setRoute]);
+
   const pass = (passed: number): void => setRoute((latest) => latest && { ...latest, passed });
   const tick = (id: string): void => {
     setDone([id], true);
