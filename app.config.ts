@@ -60,6 +60,7 @@ const config: ExpoConfig = {
       : undefined,
   },
   web: { output: 'single' },
+  experiments: { reactCompiler: true },
   plugins: [
     // React shows a split route no sooner than 300 ms after it was asked for, even from the cache.
     ['expo-router', { sitemap: false, asyncRoutes: false }],

@@ -37,12 +37,15 @@ const fakeTimers = {
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = preset.transform['\\.[jt]sx?$'];
+  // The app ships through React Compiler, so it is tested through it.
+  const compile = [babel, { ...options, caller: { ...options.caller, supportsReactCompiler: true } }];
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.phone.test.ts?(x)'],
     resolver: 'react-native-reanimated/jest/resolver.js',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': compile, '\\.mjs$': compile },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
