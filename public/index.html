@@ -43,6 +43,20 @@
         visibility: hidden;
         content-visibility: hidden;
       }
+      .long-list {
+        flex: 1 1 0;
+        overflow: hidden auto;
+        /* The virtualizer keeps the place itself. */
+        overflow-anchor: none;
+        contain: strict;
+      }
+      .long-list-rows {
+        display: grid;
+      }
+      .long-list-cell {
+        display: flex;
+        flex-direction: column;
+      }
       [data-drawn]::before {
         content: attr(data-drawn);
       }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, startTransition, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 // The package's index would bundle every kind of chart.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
@@ -23,7 +23,7 @@ const Bars = memo(function Bars({ columns, max, height }: ColumnChartProps): Rea
     <View
       aria-hidden
       style={[styles.frame, { height }]}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => startTransition(() => setWidth(nativeEvent.layout.width))}
     >
       {width > 0 && (
         <View style={[styles.chart, { left: gap / 2 }]}>

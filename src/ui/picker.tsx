@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { LongList } from '@/platform/long-list';
 import { EmptyState } from './empty-state';
 import { Icon } from './icon';
 import { Fill } from './layout';
@@ -48,6 +48,7 @@ export function Picker<Item extends Named>({
 }: PickerProps<Item>): ReactNode {
   const [typed, setTyped] = useState('');
   const matches = useNameFilter(items, typed, nameOf);
+  const shown = useDeferredValue(matches);
   const pick = (item: Item): void => {
     onClose();
     onPick(item);
@@ -81,14 +82,11 @@ export function Picker<Item extends Named>({
           onSubmitEditing={() => typed !== '' && matches[0] && pick(matches[0])}
         />
       </View>
-      <FlashList
-        data={matches}
-        drawDistance={100}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <>{row(item)}</>}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<EmptyState icon={SearchX} title="No results" message="Try the start of another word." />}
+      <LongList
+        items={shown}
+        keyOf={(item) => item.id}
+        renderItem={row}
+        empty={<EmptyState icon={SearchX} title="No results" message="Try the start of another word." />}
       />
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './button';
@@ -23,6 +23,8 @@ export function Sheet({ title, onClose, tall = false, footer, children }: SheetP
   const wide = useWideWindow();
   // The long press that opened a sheet can end as a click on the scrim, which must not close it again.
   const pressBeganOnScrim = useRef(false);
+  // It is rendered in the background, after the press that opened it has been answered.
+  if (!useDeferredValue(true, false)) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.wideStage]}>

@@ -1,4 +1,5 @@
 import { keepPreviousData, QueryClient, useQuery } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 import type { Documents } from '@/schema/content-tables';
 import { readDocument } from './documents';
 import type { ContentDatabase } from './open-pack';
@@ -34,14 +35,18 @@ export function useContent<Args extends unknown[], Result>(
   { keepPrevious = false }: { keepPrevious?: boolean } = {},
 ): Result | undefined {
   const { folder, database } = useOpenPack();
-  return useQuery<Result>(
+  const { data } = useQuery<Result>(
     {
       queryKey: [folder, query.name, ...args],
       queryFn: () => query.run(database, ...args),
       placeholderData: keepPrevious ? keepPreviousData : undefined,
     },
     contentCache,
-  ).data;
+  );
+  // What a result brings to the screen is rendered in the background, so that it never holds up a touch or a key.
+  const arrived = useDeferredValue(keepPrevious ? data : data !== undefined);
+  if (keepPrevious) return arrived as Result | undefined;
+  return arrived ? data : undefined;
 }
 
 export function useDocument<Name extends keyof Documents>(name: Name): Documents[Name] | undefined {

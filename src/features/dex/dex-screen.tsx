@@ -1,10 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useAtom, useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { useCollection } from '@/data/personal/use-collection';
-import type { Creature } from '@/schema/catalog';
+import { LongList, type LongListHandle } from '@/platform/long-list';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { formatCount, formatNumber } from '@/ui/format';
@@ -18,18 +17,18 @@ import { CreatureCard } from './creature-card';
 import { dexFiltersAtom, dexOrderAtom, filterCreatures, NO_FILTERS, sortCreatures } from './dex-filters';
 import { FilterBar } from './filter-bar';
 
-const LIST_PADDING = { paddingHorizontal: space.md, paddingBottom: space.lg };
-/** About one row beyond the screen. The list draws its rows in one go, so each more adds to launch and to every filter. */
-const DRAW_DISTANCE = 100;
-const KEEP_NO_POSITION = { disabled: true };
+const LIST_PADDING = { sides: space.md, bottom: space.lg };
+const CARD_HEIGHT = 153;
 
 export function DexScreen(): ReactNode {
   const { creatures } = useCatalog();
   const { hasAny } = useCollection();
-  const [filters, setFilters] = useAtom(dexFiltersAtom);
-  const order = useAtomValue(dexOrderAtom);
+  const setFilters = useSetAtom(dexFiltersAtom);
+  // A chip answers at once, and the grid follows in the background.
+  const filters = useDeferredValue(useAtomValue(dexFiltersAtom));
+  const order = useDeferredValue(useAtomValue(dexOrderAtom));
   const columns = useColumnCount(useWideWindow() ? 140 : 110);
-  const list = useRef<FlashListRef<Creature>>(null);
+  const list = useRef<LongListHandle>(null);
 
   const sorted = useMemo(() => sortCreatures(creatures, order), [creatures, order]);
   const shown = useMemo(() => filterCreatures(sorted, filters, hasAny), [sorted, filters, hasAny]);
@@ -40,18 +39,16 @@ export function DexScreen(): ReactNode {
   return (
     <Screen title="Dex" width="wide">
       <FilterBar />
-      <FlashList
+      <LongList
         ref={list}
-        key={columns}
         testID="dex-grid"
-        data={shown}
-        numColumns={columns}
-        drawDistance={DRAW_DISTANCE}
-        keyExtractor={(creature) => creature.id}
-        renderItem={({ item }) => <CreatureCard creature={item} caught={hasAny(item)} showTotal={order === 'total'} />}
-        contentContainerStyle={LIST_PADDING}
-        maintainVisibleContentPosition={KEEP_NO_POSITION}
-        ListHeaderComponent={
+        items={shown}
+        columns={columns}
+        rowHeight={CARD_HEIGHT}
+        keyOf={(creature) => creature.id}
+        renderItem={(item) => <CreatureCard creature={item} caught={hasAny(item)} showTotal={order === 'total'} />}
+        padding={LIST_PADDING}
+        header={
           <Row wrap spread style={{ padding: space.xs }}>
             <Text variant="label" tone="muted" role="status">
               {filtered ? `${formatNumber(shown.length)} of ${total}` : total}
@@ -59,7 +56,7 @@ export function DexScreen(): ReactNode {
             {filtered && <Button label="Clear filters" kind="quiet" onPress={() => setFilters(NO_FILTERS)} />}
           </Row>
         }
-        ListEmptyComponent={
+        empty={
           <EmptyState
             icon={SearchX}
             title="No creature matches"

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { defineQuery, useContent } from '@/data/content/use-content';
+import { LongList } from '@/platform/long-list';
 import { NotFoundScreen } from '@/ui/not-found';
 import { useRouteParams } from '@/ui/route-params';
 import { Screen } from '@/ui/screen';
@@ -28,11 +28,10 @@ export function CategoryScreen(): ReactNode {
   if (!category) return <NotFoundScreen what="category" id={id} />;
   return (
     <Screen title={category.name} parent="/search">
-      <FlashList
-        data={entries}
-        keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <HitRow hit={item} />}
-        onEndReachedThreshold={2}
+      <LongList
+        items={entries}
+        keyOf={({ key }) => key}
+        renderItem={(item) => <HitRow hit={item} />}
         onEndReached={() => entries?.length === limit && setLimit(limit * 2)}
       />
     </Screen>

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
+import { LongList, type LongListHandle } from '@/platform/long-list';
 import { Button } from '@/ui/button';
 import { Chip, ChipStrip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
@@ -18,6 +18,9 @@ interface ResultListProps {
   onChooseCategory: (index: number | null) => void;
   onOpen: () => void;
 }
+
+/** Each key brings other hits, which take over the rows that are there. */
+const keyByPlace = (_: SearchLine, index: number): string => String(index);
 
 /** In the pack's order, so that chips do not change places while the player types. */
 function CategoryChips({ results, category, onChooseCategory }: ResultListProps): ReactNode {
@@ -59,7 +62,7 @@ const CategoryChip = memo(function CategoryChip({ name, index, selected, onChoos
 export const ResultList = memo(function ResultList(props: ResultListProps): ReactNode {
   const { results, category, onChooseCategory, onOpen } = props;
   const { categories } = useCatalog();
-  const list = useRef<FlashListRef<SearchLine>>(null);
+  const list = useRef<LongListHandle>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [results]);
 
   const renderLine = (line: SearchLine): ReactNode => {
@@ -90,17 +93,14 @@ export const ResultList = memo(function ResultList(props: ResultListProps): Reac
   return (
     <>
       {(elsewhere || category !== null) && <CategoryChips {...props} />}
-      <FlashList
+      <LongList
         ref={list}
         testID="search-results"
-        data={results.lines}
-        getItemType={(line) => line.type}
-        renderItem={({ item }) => <>{renderLine(item)}</>}
-        drawDistance={100}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
+        items={results.lines}
+        keyOf={keyByPlace}
+        typeOf={(line) => line.type}
+        renderItem={renderLine}
+        empty={
           <EmptyState
             icon={SearchX}
             title="No results"

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useContent } from '@/data/content/use-content';
 import { useMirrorToRoute, useRouteParams } from '@/ui/route-params';
@@ -22,11 +22,9 @@ export function SearchScreen(): ReactNode {
 
   const blank = typed.trim() === '';
   if (blank && category !== null) setCategory(null);
-  // Deferred, so that drawing the results never holds up the next key.
-  const results = useDeferredValue(useContent(searchQuery, [typed, category], { keepPrevious: true }));
+  const results = useContent(searchQuery, [typed, category], { keepPrevious: true });
   const { remember } = useRecentSearches();
   const searched = results?.typed ?? '';
-  const rememberSearch = useCallback(() => remember(searched), [remember, searched]);
 
   return (
     <Screen title="Search">
@@ -42,7 +40,12 @@ export function SearchScreen(): ReactNode {
       {blank || !results || searched.trim() === '' ? (
         (blank || results) && <SearchStart onSearch={setTyped} />
       ) : (
-        <ResultList results={results} category={category} onChooseCategory={setCategory} onOpen={rememberSearch} />
+        <ResultList
+          results={results}
+          category={category}
+          onChooseCategory={setCategory}
+          onOpen={() => remember(searched)}
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
@@ -13,6 +13,9 @@ import { Failure, ScreenBoundary } from './failure';
 import { ChosenTheme, SavingMarker } from './personal-effects';
 import { TabBar } from './tab-bar';
 import { useLaunch } from './use-launch';
+
+// A new screen is rendered in slices, and the old one answers touches until it is ready.
+router.setTransitionMode('always');
 
 /** `firstLoad` stands in for every route until a pack is installed; the route, and a link in it, wait beneath. */
 export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
