@@ -111,6 +111,23 @@ test('a download resumes after a cut connection', async ({ app, host }) => {
   await expectToOpenWith(app, '2.0');
 });
 
+test('Cancel ends a download or the wait for another tab, and the bytes are kept', async ({ app, context, host }) => {
+  const cancelled = 'Cancelled. Your current game data is unchanged.';
+  const { half } = await downloadHalf(app, host);
+  const other = await context.newPage();
+  await other.goto('/settings');
+  await press(other, 'Check for update');
+  await press(other, 'Cancel');
+  await expect(other.getByText(cancelled)).toBeVisible();
+
+  await press(app, 'Cancel');
+  await expect(app.getByText(cancelled)).toBeVisible();
+  host.interfere = {};
+  await redownload(app);
+  await installed(app, '2.0').toBeVisible();
+  expect(host.offsets).toEqual([0, half]);
+});
+
 test('a download resumes after the tab was killed, and starts again if the server ignores Range', async ({
   app,
   host,
@@ -206,7 +223,7 @@ test('a pack from a file gets the same checks, and another pack is installed onl
 
   await chooseFile(app, zipOf(otherPack()));
   await expect(app.getByRole('heading', { name: 'Switch to Dunes?' })).toBeVisible();
-  await press(app, 'Cancel');
+  await app.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
   await expectToOpenWith(app, '1.0');
 
   await chooseFile(app, zipOf(otherPack()));

@@ -2,9 +2,10 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { formatBytes } from '@/data/install/format-bytes';
-import { installFromFile, type ConfirmSwitch } from '@/data/install/installer';
+import { cancelInstall, installFromFile, type ConfirmSwitch, type InstallStatus } from '@/data/install/installer';
 import type { Progress } from '@/data/install/stage';
 import { pickFile } from '@/platform/pick-file';
 import { Notice } from './badge';
@@ -30,7 +31,7 @@ const PACK_FILE = {
 export const percentOf = ({ bytes, totalBytes }: Progress): number =>
   Math.floor((bytes / Math.max(totalBytes, 1)) * 100);
 
-export function InstallProgress({ progress }: { progress: Progress }): ReactNode {
+function Bar({ progress }: { progress: Progress }): ReactNode {
   const { step, label, bytes, totalBytes } = progress;
   return (
     <Column gap="sm">
@@ -42,6 +43,23 @@ export function InstallProgress({ progress }: { progress: Progress }): ReactNode
         <Text tone="muted">{`${formatBytes(bytes)} of ${formatBytes(totalBytes)}`}</Text>
         <Text variant="name" tone="accentText">{`${percentOf(progress)}%`}</Text>
       </Row>
+    </Column>
+  );
+}
+
+/** A running job, with one Cancel button that keeps the focus from step to step. */
+export function InstallProgress({ status }: { status: InstallStatus }): ReactNode {
+  const isCancelling = status.state === 'cancelling';
+  return (
+    <Column gap="sm">
+      {status.state === 'working' ? (
+        <Bar progress={status.progress} />
+      ) : (
+        <Text variant="name" aria-live="polite">
+          {isCancelling ? 'Cancelling…' : 'Looking for the game data…'}
+        </Text>
+      )}
+      <Button label="Cancel" icon={X} disabled={isCancelling} onPress={cancelInstall} />
     </Column>
   );
 }

@@ -47,7 +47,7 @@ function inTheZip(name: string, message: RegExp, change: Parameters<typeof repac
 }
 
 /** Makes the zip's table of contents say that the padding unpacks to ten bytes. */
-function understateSize(zip: Buffer): Buffer {
+export function understateSize(zip: Buffer): Buffer {
   const entry = zip.lastIndexOf(PADDING_FILE) - 46;
   zip.writeUInt32LE(10, entry + 24);
   return zip;

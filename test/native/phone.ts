@@ -16,6 +16,8 @@ class Phone {
   /** The path that the next file or folder picker returns. Null is the player cancelling. */
   picked: string | null = null;
   clipboard = '';
+  /** The unzip library waits for this after each piece that it writes. */
+  whileUnzipping?: () => unknown;
 
   /** Every URL that the app has asked for. */
   readonly requests: string[] = [];
@@ -47,6 +49,7 @@ class Phone {
       const fitting = part.subarray(0, Math.min(part.length, this.writableBytes));
       save(fitting);
       this.writableBytes -= fitting.length;
+      this.freeBytes -= fitting.length;
       if (fitting.length < part.length) throw new Error('write failed: ENOSPC (No space left on device)');
     }
   }

@@ -5,14 +5,20 @@ import { dirname, join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { openPromise, type Entry, type ZipFile } from 'yauzl';
 import { saveStream } from './file-system';
+import { phone } from './phone';
 
 const OPTIONS = { decodeStrings: false, validateEntrySizes: false };
+
+let isCancelled = false;
 
 async function* checkedBytes(entry: Entry, zip: ZipFile): AsyncGenerator<Uint8Array> {
   let crc = 0;
   for await (const bytes of await zip.openReadStreamPromise(entry)) {
+    // As on iOS. Android looks only between entries.
+    if (isCancelled) throw new Error('Operation cancelled');
     crc = crc32(bytes, crc);
     yield bytes;
+    await phone().whileUnzipping?.();
   }
   if (crc !== entry.crc32) throw new Error(`Invalid CRC for file: ${entry.fileName}`);
 }
@@ -20,6 +26,10 @@ async function* checkedBytes(entry: Entry, zip: ZipFile): AsyncGenerator<Uint8Ar
 export default {
   addListener() {},
   removeListeners() {},
+
+  async cancel(): Promise<void> {
+    isCancelled = true;
+  },
 
   async listContents(path: string): Promise<object[]> {
     const entries: object[] = [];
@@ -30,6 +40,7 @@ export default {
   },
 
   async unzip(path: string, folder: string): Promise<string> {
+    isCancelled = false;
     const zip = await openPromise(path, OPTIONS);
     for await (const entry of zip.eachEntry()) {
       const name = String(entry.fileName);

@@ -1,5 +1,5 @@
 import { isOffline, request } from '@/platform/network';
-import { installError, type InstallFault } from './install-error';
+import { assertNotCancelled, installError } from './install-error';
 
 /** How long a server may send nothing. A slow download has no limit as long as bytes keep coming. */
 const SILENCE_LIMIT_MS = 20_000;
@@ -10,22 +10,26 @@ export interface Reply {
   read(): Promise<Uint8Array | null>;
 }
 
-/** Makes a GET, hands the reply to `consume`, and hangs up afterwards. Network failures become InstallErrors. */
+/**
+ * Makes a GET, hands the reply to `consume`, and hangs up afterwards or when `signal` aborts. Network failures become
+ * InstallErrors.
+ */
 export async function httpGet<Result>(
   url: string,
   headers: Record<string, string>,
+  signal: AbortSignal,
   consume: (reply: Reply) => Promise<Result>,
 ): Promise<Result> {
+  assertNotCancelled(signal);
   const connection = new AbortController();
+  const hangUp = (): void => connection.abort();
 
-  async function awaitServer<Value>(
-    answer: Promise<Value>,
-    fault: InstallFault & ('unreachable' | 'cut'),
-  ): Promise<Value> {
-    const timer = setTimeout(() => connection.abort(), SILENCE_LIMIT_MS);
+  async function awaitServer<Value>(answer: Promise<Value>, fault: 'unreachable' | 'cut'): Promise<Value> {
+    const timer = setTimeout(hangUp, SILENCE_LIMIT_MS);
     try {
       return await answer;
     } catch {
+      assertNotCancelled(signal);
       if (connection.signal.aborted) throw installError('silent', SILENCE_LIMIT_MS / 1000);
       throw installError((await isOffline()) ? 'offline' : fault);
     } finally {
@@ -33,6 +37,7 @@ export async function httpGet<Result>(
     }
   }
 
+  signal.addEventListener('abort', hangUp);
   try {
     // The request is made even when the system says offline: a server on this very device still answers.
     const response = await awaitServer(request(url, headers, connection.signal), 'unreachable');
@@ -41,6 +46,7 @@ export async function httpGet<Result>(
       (body && (await awaitServer(body.read(), 'cut')).value) ?? null;
     return await consume({ response, read });
   } finally {
-    connection.abort();
+    signal.removeEventListener('abort', hangUp);
+    hangUp();
   }
 }

@@ -66,11 +66,11 @@ async function saveBundle(
   if (saved < sizeBytes) throw installError('cut');
 }
 
-/** Reads a manifest and its bundle from any static host. */
-export function httpSource(manifestUrl: string): BundleSource {
+/** Reads a manifest and its bundle from any static host, until `signal` aborts. */
+export function httpSource(manifestUrl: string, signal: AbortSignal): BundleSource {
   return {
     async fetchManifest() {
-      const manifest = await httpGet(manifestUrl, {}, readManifest);
+      const manifest = await httpGet(manifestUrl, {}, signal, readManifest);
       const [, url] = attempt(() => new URL(manifest.url, manifestUrl).href);
       if (!url || !/^https?:/.test(url)) throw installError('badManifest', '"url" is not a web address');
       return { ...manifest, url };
@@ -81,7 +81,7 @@ export function httpSource(manifestUrl: string): BundleSource {
       onProgress(saved);
       if (saved >= target.sizeBytes) return;
       const headers: Record<string, string> = saved > 0 ? { Range: `bytes=${saved}-` } : {};
-      await httpGet(url, headers, (reply) => saveBundle(reply, target, onProgress));
+      await httpGet(url, headers, signal, (reply) => saveBundle(reply, target, onProgress));
     },
   };
 }

@@ -1,6 +1,7 @@
 import { formatBytes } from './format-bytes';
 
 const MESSAGES = {
+  cancelled: () => 'Cancelled.',
   offline: () => "You're offline.",
   unreachable: () => "You're offline, or the server can't be reached.",
   silent: (seconds: number) => `The server sent nothing for ${seconds} seconds.`,
@@ -44,6 +45,10 @@ export function installError<Fault extends InstallFault>(
 ): InstallError {
   const describe = MESSAGES[fault] as (...details: unknown[]) => string;
   return new InstallError(fault, describe(...details));
+}
+
+export function assertNotCancelled(signal: AbortSignal): void {
+  if (signal.aborted) throw installError('cancelled');
 }
 
 export function hasFault(error: unknown, ...faults: InstallFault[]): boolean {

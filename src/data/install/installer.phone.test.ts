@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { newPack, noise, oldPack, otherPack, PADDING_FILE, repack } from '@test/install/bundles';
-import { FAULTS, ignoreRange, stallHalfway } from '@test/install/faults';
+import { FAULTS, ignoreRange, stallHalfway, understateSize } from '@test/install/faults';
 import { holdBody, startHost, type Host } from '@test/install/host';
 import { launchInstaller, type Installer } from '@test/install/launch-installer';
 import { discardPhone, phone } from '@test/native/phone';
@@ -193,6 +193,34 @@ describe('an interrupted download', () => {
   });
 });
 
+describe('Cancel', () => {
+  test('ends a download, and the next one carries on from its bytes', async () => {
+    const { job, half } = await downloadHalf();
+    app.cancelInstall();
+    await job;
+    expect(app.status()).toEqual({ state: 'cancelled' });
+    await expectToStayOn('1.0', { resumable: true });
+    await expectRetryToFinish();
+    expect(host.offsets).toEqual([0, half]);
+  });
+
+  test('ends a request that is never answered', async () => {
+    host.interfere.manifest = () => app.cancelInstall();
+    await app.checkForUpdate();
+    expect(app.status()).toEqual({ state: 'cancelled' });
+  });
+
+  test.each([
+    ['a download', () => app.update()],
+    ['a file', () => app.installFile(zipOf(newPack()))],
+  ])('while %s is being unpacked keeps the old bundle', async (_, install) => {
+    phone().whileUnzipping = () => app.cancelInstall();
+    await install();
+    expect(app.status()).toEqual({ state: 'cancelled' });
+    await expectToStayOn('1.0');
+  });
+});
+
 describe('the time limit', () => {
   test('ends a download after 20 s of silence, and keeps its bytes', async () => {
     const wait = controlLongTimers();
@@ -256,6 +284,21 @@ describe('storage', () => {
     phone().writableBytes = Infinity;
     await expectToStayOn('1.0');
     await expectRetryToFinish();
+  });
+
+  test('is not filled by a zip that understates its size: unzipping is stopped', async () => {
+    const trueSize = 50e6;
+    const bomb = repack(newPack(), {
+      files: (files) => ({ ...files, [PADDING_FILE]: new Uint8Array(trueSize) }),
+      zip: understateSize,
+    });
+    const timers = jest.spyOn(globalThis, 'setInterval');
+    phone().whileUnzipping = () => timers.mock.lastCall?.[0]();
+    const freeBefore = phone().freeBytes;
+    await app.installFile(zipOf(bomb));
+    expect(app.failure()).toMatch(/more bytes than it declares/);
+    expect(freeBefore - phone().freeBytes).toBeLessThan(trueSize / 10);
+    await expectToStayOn('1.0');
   });
 
   test('that has lost its database leads to a first load, which mends it', async () => {

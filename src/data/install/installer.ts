@@ -10,14 +10,14 @@ import type { Manifest } from '@/schema/manifest';
 import type { BundleSource } from './bundle-source';
 import { fixtureSource } from './fixture-source';
 import { httpSource } from './http-source';
-import { InstallError, installError, reasonOf } from './install-error';
+import { assertNotCancelled, InstallError, installError, reasonOf } from './install-error';
 import { removeStrays } from './install-folders';
 import { activate, catchUp, currentPack } from './installed-pack';
 import { explainFullDisk } from './space';
-import { stageDownload, stageFile, type Progress } from './stage';
+import { stageDownload, stageFile, type Progress, type Report } from './stage';
 
 export type InstallStatus =
-  | { state: 'idle' | 'starting' | 'upToDate' }
+  | { state: 'idle' | 'starting' | 'cancelling' | 'cancelled' | 'upToDate' }
   | { state: 'available' | 'installed'; manifest: Manifest }
   | { state: 'working'; progress: Progress }
   | { state: 'failed'; error: InstallError; retry: () => Promise<void> };
@@ -27,25 +27,37 @@ export type ConfirmSwitch = (from: PackInfo, to: PackInfo) => Promise<boolean>;
 
 export const installStatusAtom = atom<InstallStatus>({ state: 'idle' });
 
-export const isBusy = ({ state }: InstallStatus): boolean => state === 'starting' || state === 'working';
+export const isBusy = ({ state }: InstallStatus): boolean => ['starting', 'working', 'cancelling'].includes(state);
 
 const PROGRESS_INTERVAL_MS = 100;
 
 const setStatus = (status: InstallStatus): void => getDefaultStore().set(installStatusAtom, status);
 
-function source(): BundleSource {
+function source(signal: AbortSignal): BundleSource {
   const origin = contentOrigin();
-  return 'fixture' in origin ? fixtureSource(origin.fixture) : httpSource(origin.manifestUrl);
+  return 'fixture' in origin ? fixtureSource(origin.fixture) : httpSource(origin.manifestUrl, signal);
 }
 
 /** A fast link delivers hundreds of pieces a second, far more than are worth drawing. */
 const showProgress = throttle((progress: Progress) => setStatus({ state: 'working', progress }), PROGRESS_INTERVAL_MS);
 
-let running: Promise<void> | null = null;
+function reporter(signal: AbortSignal): Report {
+  return (progress) => {
+    assertNotCancelled(signal);
+    showProgress(progress);
+  };
+}
+
+let running: { done: Promise<void>; cancellation: AbortController } | null = null;
 
 /** Runs one job at a time: asking again meanwhile joins the one that runs. The outcome goes to the status atom. */
-function run(job: () => Promise<InstallStatus>): Promise<void> {
+function run(job: (signal: AbortSignal) => Promise<InstallStatus>): Promise<void> {
+  if (running) return running.done;
+  const cancellation = new AbortController();
+  const { signal } = cancellation;
+
   function failed(cause: unknown): InstallStatus {
+    if (signal.aborted) return { state: 'cancelled' };
     const error = cause instanceof InstallError ? cause : installError('storage', reasonOf(cause));
     return { state: 'failed', error, retry: () => run(job) };
   }
@@ -54,27 +66,36 @@ function run(job: () => Promise<InstallStatus>): Promise<void> {
     try {
       // Another tab may have installed something while this one waited for the lock.
       await catchUp();
-      return await job();
+      return await job(signal);
     } finally {
       await removeStrays().catch(noop);
     }
   }
 
-  if (running) return running;
   setStatus({ state: 'starting' });
-  running = withInstallLock(tidyJob)
+  const done = withInstallLock(tidyJob, signal)
     .catch(failed)
     .then((outcome) => {
       running = null;
       showProgress.cancel();
       setStatus(outcome);
     });
-  return running;
+  running = { done, cancellation };
+  return done;
 }
 
-async function switchTo(staged: OpenPack, confirm?: ConfirmSwitch): Promise<InstallStatus> {
+/** Ends the running job: a download at once, with its bytes kept for the next try, and any other step when it is over. */
+export function cancelInstall(): void {
+  if (!running) return;
+  showProgress.cancel();
+  setStatus({ state: 'cancelling' });
+  running.cancellation.abort();
+}
+
+async function switchTo(staged: OpenPack, signal: AbortSignal, confirm?: ConfirmSwitch): Promise<InstallStatus> {
   const [from, to] = [currentPack()?.catalog.pack, staged.catalog.pack];
   try {
+    assertNotCancelled(signal);
     if (from && from.id !== to.id && !(await confirm?.(from, to))) return { state: 'idle' };
     await activate(staged);
     files.askToKeep();
@@ -89,20 +110,20 @@ async function switchTo(staged: OpenPack, confirm?: ConfirmSwitch): Promise<Inst
   }
 }
 
-async function downloadLatest(confirm?: ConfirmSwitch): Promise<InstallStatus> {
-  const from = source();
-  return switchTo(await stageDownload(from, await from.fetchManifest(), showProgress), confirm);
+async function downloadLatest(signal: AbortSignal, confirm?: ConfirmSwitch): Promise<InstallStatus> {
+  const from = source(signal);
+  return switchTo(await stageDownload(from, await from.fetchManifest(), reporter(signal)), signal, confirm);
 }
 
 /** The first load. Does nothing when a pack turns out to be installed. */
 export function installIfMissing(): Promise<void> {
-  return run(async () => (currentPack() ? { state: 'idle' } : downloadLatest()));
+  return run(async (signal) => (currentPack() ? { state: 'idle' } : downloadLatest(signal)));
 }
 
 /** Fetches only the manifest. */
 export function checkForUpdate(): Promise<void> {
-  return run(async () => {
-    const manifest = await source().fetchManifest();
+  return run(async (signal) => {
+    const manifest = await source(signal).fetchManifest();
     return manifest.checksum === currentPack()?.manifest.checksum
       ? { state: 'upToDate' }
       : { state: 'available', manifest };
@@ -111,11 +132,11 @@ export function checkForUpdate(): Promise<void> {
 
 /** Installs what the source has now: an update, or the same bundle afresh. */
 export function installLatest(confirm: ConfirmSwitch): Promise<void> {
-  return run(() => downloadLatest(confirm));
+  return run((signal) => downloadLatest(signal, confirm));
 }
 
 export function installFromFile(file: PickedFile, confirm?: ConfirmSwitch): Promise<void> {
-  return run(async () => switchTo(await stageFile(file, showProgress), confirm));
+  return run(async (signal) => switchTo(await stageFile(file, reporter(signal)), signal, confirm));
 }
 
 /** Forgets the outcome of the last job, so that a screen does not open on old news. */

@@ -17,13 +17,14 @@ export interface Progress {
   totalBytes: number;
 }
 
-type Report = (progress: Progress) => void;
+/** Throws once the player has cancelled, so that no further step starts. */
+export type Report = (progress: Progress) => void;
 
 const checksumOf = async (folder: string): Promise<string> => `sha256:${await files.sha256(zipPath(folder))}`;
 
 /** After these, the bytes on disk are still good and the next attempt carries on from them. */
 const isInterruption = (error: unknown): boolean =>
-  hasFault(error, 'offline', 'unreachable', 'silent', 'cut', 'serverError', 'webPage', 'noSpace');
+  hasFault(error, 'cancelled', 'offline', 'unreachable', 'silent', 'cut', 'serverError', 'webPage', 'noSpace');
 
 async function inFolder(
   tag: string,

@@ -1,4 +1,5 @@
 import { useAtomValue } from 'jotai';
+import Download from 'lucide-react-native/icons/download';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -7,6 +8,7 @@ import { dismissOutcome, installIfMissing, installStatusAtom } from '@/data/inst
 import { expectedBundleBytes } from '@/platform/content-origin';
 import { onReconnect } from '@/platform/network';
 import { APP_NAME, FAN_MADE_NOTICE } from '@/ui/about';
+import { Button } from '@/ui/button';
 import { InstallFailure, InstallFromFileButton, InstallProgress, percentOf } from '@/ui/install-parts';
 import { Card, Column } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
@@ -29,17 +31,27 @@ function Failed({ error }: { error: InstallError }): ReactNode {
   );
 }
 
+function Cancelled(): ReactNode {
+  return (
+    <>
+      <Heading>Cancelled</Heading>
+      <Text tone="muted">The app needs the game data. A download carries on from where it stopped.</Text>
+      <Button label="Download" kind="primary" icon={Download} onPress={() => void installIfMissing()} />
+      <InstallFromFileButton kind="quiet" />
+    </>
+  );
+}
+
 export function FirstLoadScreen(): ReactNode {
   const status = useAtomValue(installStatusAtom);
+  const isCancelled = status.state === 'cancelled';
 
   useEffect(() => {
     void installIfMissing();
-    const stopListening = onReconnect(() => void installIfMissing());
-    return () => {
-      stopListening();
-      dismissOutcome();
-    };
+    return dismissOutcome;
   }, []);
+  // A download that the player stopped stays stopped.
+  useEffect(() => (isCancelled ? undefined : onReconnect(() => void installIfMissing())), [isCancelled]);
 
   return (
     <ScrollView contentContainerStyle={styles.page} tabIndex={0}>
@@ -54,14 +66,12 @@ export function FirstLoadScreen(): ReactNode {
           </Text>
         </Column>
         <Card style={styles.card}>
-          {status.state === 'working' ? (
-            <InstallProgress progress={status.progress} />
-          ) : status.state === 'failed' ? (
+          {status.state === 'failed' ? (
             <Failed error={status.error} />
+          ) : isCancelled ? (
+            <Cancelled />
           ) : (
-            <Text variant="name" center>
-              Looking for the game data…
-            </Text>
+            <InstallProgress status={status} />
           )}
         </Card>
         <Text variant="caption" tone="muted" center>
@@ -84,5 +94,5 @@ const styles = StyleSheet.create((_theme, { insets }) => ({
   welcome: { alignItems: 'center' },
   line: { maxWidth: '100%' },
   // As tall as the progress that it is about to show, so that nothing jumps.
-  card: { minHeight: 100, justifyContent: 'center' },
+  card: { minHeight: 152, justifyContent: 'center' },
 }));

@@ -46,6 +46,21 @@ describe('a build with a content URL', () => {
     expect(phone().requests).toEqual([host.manifestUrl, host.manifestUrl, host.manifestUrl]);
   });
 
+  test('a download that was cancelled waits for the player, even when the connection comes back', async () => {
+    host.interfere.bundle = async (exchange) => exchange.response.write((await holdBody(exchange)).subarray(0, 1000));
+    await renderApp('/', { pack: null });
+    expect(await screen.findByText(/^1 kB of/)).toBeOnTheScreen();
+    await fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    expect(await screen.findByRole('heading', { name: 'Cancelled' })).toBeOnTheScreen();
+
+    await act(async () => setConnected(false));
+    await act(async () => setConnected(true));
+    host.interfere = {};
+    await fireEvent.press(screen.getByRole('button', { name: 'Download' }));
+    expect(await screen.findByText('97 creatures', {}, { timeout: 120_000 })).toBeOnTheScreen();
+    expect(host.offsets).toEqual([0, 1000]);
+  });
+
   test('acceptance check 2: the download shows its progress, then Home opens on 97 creatures', async () => {
     let finish = () => {};
     host.interfere.bundle = async (exchange) => {

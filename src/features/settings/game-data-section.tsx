@@ -1,6 +1,7 @@
 import { sum } from 'es-toolkit/math';
 import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -74,9 +75,11 @@ function Outcome({ status }: { status: InstallStatus }): ReactNode {
     case 'idle':
       return null;
     case 'starting':
-      return <Notice icon={RefreshCw} label="Checking…" />;
     case 'working':
-      return <InstallProgress progress={status.progress} />;
+    case 'cancelling':
+      return <InstallProgress status={status} />;
+    case 'cancelled':
+      return <Notice icon={CircleX} label="Cancelled. Your current game data is unchanged." />;
     case 'upToDate':
       return <Notice kind="good" icon={CircleCheck} label="The game data is up to date." />;
     case 'available':
