@@ -21,7 +21,7 @@ export async function unpack(folder: string, declaredBytes = Infinity): Promise<
   assertWithinLimit(listedBytes);
   await assertRoomFor(listedBytes);
 
-  const writtenBytes = await unzip(folder).catch(async (error: unknown) => {
+  const writtenBytes = await unzip(folder, listedBytes).catch(async (error: unknown) => {
     throw (await isDiskFull(error)) ? error : installError('badZip', reasonOf(error));
   });
   if (writtenBytes > listedBytes) throw installError('overDeclared');
