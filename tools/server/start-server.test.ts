@@ -73,6 +73,7 @@ test('lets only files with a hashed name be cached without asking', async () => 
   expect(await caching(SCRIPT)).toContain('immutable');
   expect(await caching('/sw.js')).toBe('no-cache');
   expect(await caching('/pack/manifest.json')).toBe('no-cache');
+  expect(await caching(`/pack/${MANIFEST.url}`)).toBe('no-store');
 });
 
 test.each([

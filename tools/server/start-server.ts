@@ -15,7 +15,11 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
-const FOREVER = 'public, max-age=31536000, immutable';
+function cacheControl(path: string): string {
+  if (HASHED_PATHS.test(path)) return 'public, max-age=31536000, immutable';
+  // Without no-store, Chromium reads a download into memory as fast as it comes, ahead of the app's writing to disk.
+  return path.endsWith('.zip') ? 'no-store' : 'no-cache';
+}
 
 /** Express's own handler would send the stack trace. */
 const sendStatusOnly: ErrorRequestHandler = ({ status = 500, headers = {} }, _request, response, _next) => {
@@ -33,7 +37,7 @@ function createApp(site: Site): Express {
   return express()
     .disable('x-powered-by')
     .use((request, response, next) => {
-      response.set(SECURITY_HEADERS).set('Cache-Control', HASHED_PATHS.test(request.path) ? FOREVER : 'no-cache');
+      response.set(SECURITY_HEADERS).set('Cache-Control', cacheControl(request.path));
       next();
     })
     .get(`/${INDEX_FILE}`, sendPage)
