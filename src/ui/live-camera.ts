@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
-import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type SharedValue, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { easeGlide, GLIDE_MILLISECONDS } from '@/rules/camera-moves';
 import type { Camera } from '@/rules/map-camera';
 
-/** The camera as the UI thread holds it. React never sees it frame by frame. */
+/** The camera as the UI thread holds it. React never sees it frame by frame. Use it only through this file. */
 export type LiveCamera = { [Key in keyof Camera]: SharedValue<number> };
-
-const GLIDE = { duration: 260, easing: Easing.out(Easing.quad) };
 
 export function readCamera(live: LiveCamera): Camera {
   'worklet';
   return { x: live.x.get(), y: live.y.get(), scale: live.scale.get() };
 }
 
-/** It also ends any glide or fling. */
+/** It also ends any glide. */
 export function jumpCamera(live: LiveCamera, to: Camera): void {
   'worklet';
   live.x.set(to.x);
@@ -21,11 +21,12 @@ export function jumpCamera(live: LiveCamera, to: Camera): void {
 }
 
 /** A jump when the player asks for reduced motion. */
-export function glideCamera(live: LiveCamera, to: Camera): void {
+export function glideCamera(live: LiveCamera, to: Camera, milliseconds?: number): void {
   'worklet';
-  live.x.set(withTiming(to.x, GLIDE));
-  live.y.set(withTiming(to.y, GLIDE));
-  live.scale.set(withTiming(to.scale, GLIDE));
+  const glide = { duration: milliseconds ?? GLIDE_MILLISECONDS, easing: easeGlide };
+  live.x.set(withTiming(to.x, glide));
+  live.y.set(withTiming(to.y, glide));
+  live.scale.set(withTiming(to.scale, glide));
 }
 
 export function useLiveCamera(initial: Camera): LiveCamera {
@@ -33,4 +34,18 @@ export function useLiveCamera(initial: Camera): LiveCamera {
   const y = useSharedValue(initial.y);
   const scale = useSharedValue(initial.scale);
   return useMemo(() => ({ x, y, scale }), [x, y, scale]);
+}
+
+/** Reports what the worklet `describe` says of the camera: at first, and then whenever that changes. */
+export function useCameraWatch(
+  live: LiveCamera,
+  describe: (camera: Camera) => string,
+  onChange: (description: string) => void,
+): void {
+  useAnimatedReaction(
+    () => describe(readCamera(live)),
+    (current, previous) => {
+      if (current !== previous) scheduleOnRN(onChange, current);
+    },
+  );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useR
 import { View, type ViewInstance } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDesktopInput } from '@/platform/use-desktop-input';
+import { panBy } from '@/rules/camera-moves';
 import {
   type Box,
   type Camera,
@@ -9,7 +10,6 @@ import {
   cameraFromPosition,
   closeUpScale,
   frameBox,
-  keepOnMap,
   pixelToView,
   positionFromCamera,
   type Size,
@@ -25,16 +25,16 @@ import { boxAroundMarkers } from '@/rules/marker-filter';
 import type { MapLayer } from '@/schema/map';
 import { type Point, toGame, toPixel } from '@/schema/map-index';
 import type { MapPosition } from '@/schema/personal/map';
+import { CameraSurface } from '@/ui/camera-surface';
 import { glideCamera, jumpCamera, readCamera, useLiveCamera } from '@/ui/live-camera';
+import { useLatest } from '@/ui/use-latest';
 import { useWideWindow } from '@/ui/use-wide-window';
 import { areaClearOfPanel } from './panel';
 import { RouteLine } from './route-line';
 import { SpriteLayer } from './sprite-layer';
 import { type Scene, spriteAt, spritesFor, type SpriteTarget } from './sprites';
 import { TileLayer } from './tile-layer';
-import { Touches } from './touches';
 import { useCameraRest, useCellWindow } from './use-camera';
-import { useLatest } from './use-latest';
 
 /** Somewhere to take the camera, in in-game coordinates: a box to frame, or a point to show clear of the panel. */
 export type CameraRequest = { box: Box } | { point: Point; closeUp: boolean };
@@ -95,7 +95,7 @@ function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): React
     goal.current = null;
     props.onRest(positionFromCamera(layer, camera), byPlayer);
   };
-  useCameraRest(live, onRest);
+  useCameraRest(live, initial, onRest);
   const latest = useLatest({ ...props, sprites });
 
   useEffect(() => {
@@ -131,7 +131,7 @@ function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): React
         jumpCamera(live, zoomAbout(stage, readCamera(live), factor, focus));
       },
       zoom: (factor: number) => glide((from) => zoomAbout(stage, from, factor, VIEW_MIDDLE)),
-      pan: (by: Point) => glide(({ x, y, scale }) => keepOnMap(stage, { x: x + by.x, y: y + by.y, scale })),
+      pan: (by: Point) => glide((from) => panBy(stage, from, by)),
       choose: () => onTap(VIEW_MIDDLE),
       cancel: () => latest.current.onCancel(),
     };
@@ -155,7 +155,7 @@ function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): React
         {scene.route && <RouteLine layer={layer} legs={scene.route.legs} live={live} view={view} />}
         <SpriteLayer sprites={sprites} live={live} view={view} />
       </View>
-      <Touches stage={stage} live={live} commands={commands} />
+      <CameraSurface stage={stage} live={live} listener={commands} />
     </View>
   );
 }

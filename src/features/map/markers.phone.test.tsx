@@ -25,7 +25,7 @@ const drawn = (testID) => screen.findByTestId(testID, { includeHiddenElements: t
 const tap = (x, y) =>
   act(async () =>
     fireGestureHandler(
-      getByGestureTestId('map tap'),
+      getByGestureTestId('camera tap'),
       [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x, y })),
     ),
   );

@@ -8,10 +8,10 @@ import { IconButton } from '@/ui/button';
 import { Fill, Row } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
 import { FLOATING_SHADOW, leaf, radius, space } from '@/ui/theme';
+import { useLatest } from '@/ui/use-latest';
 import { useWideWindow } from '@/ui/use-wide-window';
 import { holdAttention } from './panel-attention';
 import { MarkerIcon, type MarkerLook } from './pictures';
-import { useLatest } from './use-latest';
 
 const HEIGHT_SHARE = 0.58;
 const SIDE_WIDTH = 380;

@@ -1,12 +1,12 @@
 import { memoize } from 'es-toolkit/function';
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
-import { useAnimatedReaction } from 'react-native-reanimated';
 import { type Camera, pixelToView } from '@/rules/map-camera';
-import { readCamera } from '@/ui/live-camera';
+import { readCamera, useCameraWatch } from '@/ui/live-camera';
 import { DISPLAY_FONT, mapColors } from '@/ui/theme';
 import type { Picture } from './pictures';
 import type * as contract from './sprite-layer';
 import type { Sprite, SpriteText } from './sprites';
+import { serialiseCamera } from './use-camera';
 
 // A browser has no UI thread to move views on, and restyling a hundred elements costs a frame. One canvas does not.
 
@@ -73,10 +73,7 @@ export const SpriteLayer: typeof contract.SpriteLayer = ({ sprites, live, view }
   }, [sprites, view, repaint]);
   // Unlike other text, a canvas is not drawn again when its font arrives.
   useEffect(() => void document.fonts.ready.then(repaint), [repaint]);
-  useAnimatedReaction(
-    () => [live.x.get(), live.y.get(), live.scale.get()],
-    () => repaint(),
-  );
+  useCameraWatch(live, serialiseCamera, repaint);
   return (
     <canvas
       ref={canvas}

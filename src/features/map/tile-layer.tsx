@@ -1,13 +1,12 @@
-import { Image } from 'expo-image';
-import { memo, type ReactNode, useCallback, useState } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { StyleSheet } from 'react-native-unistyles';
+import { memo, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useOpenPack } from '@/data/content/use-catalog';
 import { usePackImageUri } from '@/platform/pack-image';
 import { cellsOf, type CellWindow } from '@/rules/map-camera';
 import { type MapLayer, tilePath } from '@/schema/map';
 import { cellSide } from '@/schema/map-index';
+import { CameraPlane } from '@/ui/camera-plane';
 import type { LiveCamera } from '@/ui/live-camera';
+import { TileImage } from './tile-image';
 
 /** Laid out at half its pixels, so that a screen of twice the density draws a tile one to one. */
 const TILE_POINTS = 256;
@@ -22,22 +21,10 @@ interface TileProps {
 
 const Tile = memo(function Tile({ path, column, row, onShown }: TileProps): ReactNode {
   const uri = usePackImageUri(useOpenPack().folder, path);
-  const forget = useCallback(() => () => onShown(path, false), [onShown, path]);
+  useEffect(() => () => onShown(path, false), [onShown, path]);
   if (uri === null) return null;
   const place = { left: column * TILE_POINTS, top: row * TILE_POINTS, width: TILE_POINTS, height: TILE_POINTS };
-  return (
-    <Image
-      ref={forget}
-      testID="map tile"
-      source={{ uri }}
-      contentFit="fill"
-      cachePolicy="memory"
-      allowDownscaling={false}
-      accessibilityLabel=""
-      onLoad={() => onShown(path, true)}
-      style={{ position: 'absolute', ...place }}
-    />
-  );
+  return <TileImage uri={uri} place={place} onLoad={() => onShown(path, true)} />;
 });
 
 interface ZoomProps extends Pick<TileProps, 'onShown'> {
@@ -47,21 +34,13 @@ interface ZoomProps extends Pick<TileProps, 'onShown'> {
 }
 
 const Zoom = memo(function Zoom({ layer, tiles, live, onShown }: ZoomProps): ReactNode {
-  const pixelsPerPoint = cellSide(layer.maxZoom, tiles.level) / TILE_POINTS;
-  const follow = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: live.x.get() },
-      { translateY: live.y.get() },
-      { scale: live.scale.get() * pixelsPerPoint },
-    ],
-  }));
   return (
-    <Animated.View style={[styles.plane, follow]}>
+    <CameraPlane live={live} pixelsPerPoint={cellSide(layer.maxZoom, tiles.level) / TILE_POINTS}>
       {cellsOf(tiles).map((cell) => {
         const path = tilePath(layer, tiles.level, cell.column, cell.row);
         return <Tile key={path} path={path} {...cell} onShown={onShown} />;
       })}
-    </Animated.View>
+    </CameraPlane>
   );
 });
 
@@ -82,9 +61,4 @@ export const TileLayer = memo(function TileLayer({ layer, tiles, live }: Omit<Zo
   return [...byZoom.values()]
     .sort((one, other) => one.level - other.level)
     .map((window) => <Zoom key={window.level} layer={layer} tiles={window} live={live} onShown={onShown} />);
-});
-
-const styles = StyleSheet.create({
-  // With no size of its own, it scales about the image's corner.
-  plane: { position: 'absolute', left: '50%', top: '50%', width: 0, height: 0, _web: { willChange: 'transform' } },
 });

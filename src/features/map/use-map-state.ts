@@ -5,10 +5,10 @@ import { usePreference } from '@/data/personal/use-records';
 import { type MapSettings, mapSettingsPreference } from '@/schema/personal/map';
 import { useRouteParams } from '@/ui/route-params';
 import { showToast } from '@/ui/toast';
+import { useLatest } from '@/ui/use-latest';
 import { type Destination, LINK_PARAMS, type MapLink, mapLinkQuery } from './map-link';
 import type { CameraRequest } from './map-view';
 import type { Selection } from './sprites';
-import { useLatest } from './use-latest';
 
 export interface MapActions {
   change: (patch: Partial<MapSettings>) => void;

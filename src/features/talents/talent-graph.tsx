@@ -3,28 +3,20 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View, type ViewInstance } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { textScale } from '@/platform/text-size';
 import { useDesktopInput } from '@/platform/use-desktop-input';
-import {
-  type Camera,
-  cameraAt,
-  keepOnMap,
-  pixelToView,
-  type Size,
-  type Stage,
-  VIEW_MIDDLE,
-  zoomAbout,
-} from '@/rules/map-camera';
+import { panBy } from '@/rules/camera-moves';
+import { type Camera, cameraAt, pixelToView, type Size, type Stage, VIEW_MIDDLE, zoomAbout } from '@/rules/map-camera';
 import { stateOf } from '@/rules/talents';
 import type { Point } from '@/schema/map-index';
 import type { TalentNode } from '@/schema/planners';
 import { IconButton } from '@/ui/button';
+import { CameraPlane } from '@/ui/camera-plane';
+import { CameraSurface } from '@/ui/camera-surface';
 import { glideCamera, jumpCamera, readCamera, useLiveCamera } from '@/ui/live-camera';
 import { space } from '@/ui/theme';
-import { usePanAndPinch } from '@/ui/use-pan-and-pinch';
+import { useLatest } from '@/ui/use-latest';
 import type { Build } from './build';
 import { GraphEdge } from './graph-edge';
 import { DISC_MIDDLE, type GraphLayout, layOut, type PlacedNode } from './graph-layout';
@@ -34,8 +26,6 @@ import { GraphNode, type NodeEvent } from './graph-node';
 const MIN_OPENING_SCALE = 0.72;
 const MAX_SCALE = 2;
 const ZOOM_STEP = 1.4;
-/** A browser sends a click just after a mouse drag ends. */
-const AFTER_DRAG_MILLISECONDS = 50;
 
 interface TalentGraphProps {
   build: Build;
@@ -63,27 +53,21 @@ function Viewport({ view, layout, ...props }: TalentGraphProps & { view: Size; l
   // The camera counts from the view's middle. When the details below change height, the graph must not shift.
   const lastHeight = useRef(view.height);
   useLayoutEffect(() => {
-    live.y.set(live.y.get() + (lastHeight.current - view.height) / 2);
+    const camera = readCamera(live);
+    jumpCamera(live, { ...camera, y: camera.y + (lastHeight.current - view.height) / 2 });
     lastHeight.current = view.height;
   }, [live, view.height]);
 
-  const dragging = useRef(false);
   const commands = useMemo(
     () => ({
-      grab: () => void (dragging.current = true),
-      release: () => void setTimeout(() => (dragging.current = false), AFTER_DRAG_MILLISECONDS),
       wheel: (factor: number, focus: Point) => jumpCamera(live, zoomAbout(stage, readCamera(live), factor, focus)),
       zoom: (factor: number) => glideCamera(live, zoomAbout(stage, readCamera(live), factor, VIEW_MIDDLE)),
-      pan: (by: Point) => {
-        const { x, y, scale } = readCamera(live);
-        glideCamera(live, keepOnMap(stage, { x: x + by.x, y: y + by.y, scale }));
-      },
+      pan: (by: Point) => glideCamera(live, panBy(stage, readCamera(live), by)),
     }),
     [live, stage],
   );
   const surface = useRef<ViewInstance>(null);
   useDesktopInput(surface, commands);
-  const gesture = usePanAndPinch(stage, live, commands.grab, commands.release);
 
   const reveal = (placed: PlacedNode): void => {
     const camera = readCamera(live);
@@ -95,50 +79,42 @@ function Viewport({ view, layout, ...props }: TalentGraphProps & { view: Size; l
     if (inView.x !== x || inView.y !== y) glideCamera(live, cameraAt(stage, placed, camera.scale, inView));
   };
   // One handler for all nodes, so that a change redraws only the nodes that it touches.
-  const latest = useRef({ ...props, reveal });
-  useLayoutEffect(() => void (latest.current = { ...props, reveal }));
-  const onEvent = useCallback((event: NodeEvent, placed: PlacedNode) => {
-    if (dragging.current) return;
-    if (event === 'focus') latest.current.reveal(placed);
-    else latest.current[event === 'press' ? 'onPress' : 'onHold'](placed.node);
-  }, []);
+  const latest = useLatest({ ...props, reveal });
+  const onEvent = useCallback(
+    (event: NodeEvent, placed: PlacedNode) => {
+      if (event === 'focus') latest.current.reveal(placed);
+      else latest.current[event === 'press' ? 'onPress' : 'onHold'](placed.node);
+    },
+    [latest],
+  );
 
-  const follow = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: live.x.get() + view.width / 2 },
-      { translateY: live.y.get() + view.height / 2 },
-      { scale: live.scale.get() },
-    ],
-  }));
   return (
-    <GestureHandlerRootView>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.glass}>
-          <View ref={surface} role="group" aria-label={`${tree.name} tree`} style={styles.glass}>
-            <Animated.View style={[{ position: 'absolute', transformOrigin: 'left top' }, stage.image, follow]}>
-              {layout.edges.map(({ from, to }) => (
-                <GraphEdge key={`${from.node.id}\n${to.node.id}`} from={from} to={to} state={stateOf(to.node, taken)} />
-              ))}
-              {layout.nodes.map((placed) => (
-                <GraphNode
-                  key={placed.node.id}
-                  placed={placed}
-                  cell={layout.cell}
-                  state={stateOf(placed.node, taken)}
-                  unlocked={unlocked.has(placed.node.id)}
-                  chosen={placed.node === props.chosen}
-                  onEvent={onEvent}
-                />
-              ))}
-            </Animated.View>
-          </View>
-        </View>
-      </GestureDetector>
+    <>
+      <View ref={surface} role="group" aria-label={`${tree.name} tree`} style={styles.glass}>
+        <CameraSurface stage={stage} live={live}>
+          <CameraPlane live={live} size={stage.image}>
+            {layout.edges.map(({ from, to }) => (
+              <GraphEdge key={`${from.node.id}\n${to.node.id}`} from={from} to={to} state={stateOf(to.node, taken)} />
+            ))}
+            {layout.nodes.map((placed) => (
+              <GraphNode
+                key={placed.node.id}
+                placed={placed}
+                cell={layout.cell}
+                state={stateOf(placed.node, taken)}
+                unlocked={unlocked.has(placed.node.id)}
+                chosen={placed.node === props.chosen}
+                onEvent={onEvent}
+              />
+            ))}
+          </CameraPlane>
+        </CameraSurface>
+      </View>
       <View style={styles.zoom}>
         <IconButton label="Zoom in" icon={Plus} kind="secondary" onPress={() => commands.zoom(ZOOM_STEP)} />
         <IconButton label="Zoom out" icon={Minus} kind="secondary" onPress={() => commands.zoom(1 / ZOOM_STEP)} />
       </View>
-    </GestureHandlerRootView>
+    </>
   );
 }
 
@@ -162,7 +138,6 @@ export function TalentGraph(props: TalentGraphProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, minHeight: 260 },
-  // A browser scrolls a box with hidden overflow to whatever has the focus, but not one that is clipped.
-  glass: { flex: 1, overflow: 'hidden', _web: { overflow: 'clip' } },
+  glass: { flex: 1 },
   zoom: { position: 'absolute', right: space.sm, bottom: space.sm, gap: space.sm },
 });

@@ -1,6 +1,6 @@
 import { type RefObject, useLayoutEffect, useRef } from 'react';
 
-/** The value of the last render, for handlers that the UI thread holds and that must therefore keep their identity. */
+/** The value of the last render, for a handler that must keep its identity and that no effect owns. */
 export function useLatest<Value>(value: Value): RefObject<Value> {
   const latest = useRef(value);
   useLayoutEffect(() => {
