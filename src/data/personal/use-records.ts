@@ -20,6 +20,8 @@ export interface RecordWriter<Value> {
    */
   update: (id: string, next: (current: Value | undefined) => Value | undefined) => Promise<boolean>;
   remove: (ids: readonly string[]) => Promise<boolean>;
+  /** The records as they are now, for a handler that outlives its render, such as an Undo. */
+  read: () => ReadonlyMap<string, Value>;
 }
 
 const PREFERENCE_ID = '';
@@ -61,6 +63,7 @@ export function useRecordWriter<Value>(kind: RecordKind<Value>): RecordWriter<Va
       },
       update: (id, next) => write([id], next),
       remove: (ids) => write(ids, () => undefined),
+      read: () => store.read(collection) as ReadonlyMap<string, Value>,
     };
   }, [store, collection, kind]);
 }
