@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { openPackAtom } from '@/data/content/open-pack';
+import { PatResets } from '@/data/personal/pat-resets';
 import { DialogHost } from '@/ui/dialogs';
 import { themes } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
@@ -51,6 +52,7 @@ export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
       {usable && !wide && <TabBar rail={false} />}
       {opened && <ChosenTheme />}
       {opened && <SavingMarker />}
+      {usable && <PatResets key={packId} />}
       <DialogHost />
     </View>
   );
