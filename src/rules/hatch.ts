@@ -36,3 +36,8 @@ export function addPats(tracker: HatchTracker, count: number, today: GameDay, li
   const pats = clamp(patsToday(tracker, today, limit) + count, 0, limit ?? Infinity);
   return { ...rollOver(tracker, today), pats };
 }
+
+/** Takes back pats that were given on `day`. Once that day has reset, there are none left to take. */
+export function takeBackPats(tracker: HatchTracker, count: number, day: GameDay): HatchTracker {
+  return tracker.day === day ? addPats(tracker, -count, day, null) : tracker;
+}

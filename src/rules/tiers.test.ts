@@ -2,6 +2,7 @@ import { range } from 'es-toolkit/math';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_RULES } from '@/schema/pack-rules';
+import { undoMove, undoReplace } from './tier-undo';
 import { emptyRows, fillRows, insertRow, moveCreature, moveRow, placeOf, POOL, removeRow, unrankedIds } from './tiers';
 
 const { tiers } = DEFAULT_RULES;
@@ -82,5 +83,25 @@ describe('editing', () => {
         expect(ids.filter((id) => placeOf(rows, id).row === POOL)).toEqual(pool);
       }),
     );
+  });
+});
+
+describe('undo', () => {
+  test.each([
+    ['nothing since', 'S:ab A:c', 'S:b A:ca', 'S:b A:ca', 'S:ab A:c'],
+    ['its row renamed and moved', 'S:ab A:c', 'S:b A:ca', 'A:ca X:b', 'A:c X:ab'],
+    ['moved again', 'S:ab A:c B:', 'S:b A:ca B:', 'S:b A:c B:a', 'S:b A:c B:a'],
+    ['from the pool', 'S:b', 'S:ba', 'S:cba', 'S:cb'],
+  ])('of a move, with %s', (_, before, after, now, expected) => {
+    expect(undoMove(parse(now), { before: parse(before), after: parse(after) }, 'a')).toEqual(parse(expected));
+  });
+
+  test.each([
+    ['nothing since', 'A:b X:a Y:c', 'S: A:', 'S: A:', 'A:b X:a Y:c'],
+    ['creatures ranked and unranked', 'S:abc A:', 'S:dc A:ba', 'S:dca A:', 'S:ca A:'],
+    ['a row renamed and one added', 'S:a A:b', 'S: A:', 'X: A: F:b', 'X:a A: F:b'],
+    ['one of its new rows in use', 'X:ab', 'S: A: B:', 'S: A: B:b', 'X:a B:b'],
+  ])('of a fill or a reset, with %s', (_, before, after, now, expected) => {
+    expect(undoReplace(parse(now), { before: parse(before), after: parse(after) })).toEqual(parse(expected));
   });
 });

@@ -4,7 +4,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
-import { useCollection } from '@/data/personal/use-collection';
+import { useCollection, useMark } from '@/data/personal/use-collection';
 import { type Collectable, collectables } from '@/rules/collection';
 import { Chip, ChipGroup } from '@/ui/chip';
 import { askToConfirm } from '@/ui/dialogs';
@@ -15,14 +15,13 @@ import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { SearchField } from '@/ui/text-field';
 import { space } from '@/ui/theme';
-import { offerUndo } from '@/ui/toast';
 import { useColumnCount } from '@/ui/use-column-count';
 import { useNameFilter } from '@/ui/use-name-filter';
 import { ChecklistCard, nameOf } from './checklist-card';
 import { GroupCard } from './group-card';
 import { type Group, groupIdsOf, type Grouping, groupsOf } from './groups';
 import { Summary } from './summary';
-import { useMarking } from './use-marking';
+import { useCatchWithUndo } from './use-catch-with-undo';
 
 type View = 'checklist' | Grouping;
 type Card = Collectable | Group;
@@ -44,7 +43,8 @@ const keyOf = (card: Card): string =>
 export function CollectionScreen(): ReactNode {
   const catalog = useCatalog();
   const collection = useCollection();
-  const mark = useMarking();
+  const mark = useMark();
+  const catchWithUndo = useCatchWithUndo();
   const columns = useColumnCount(320);
   const list = useRef<FlashListRef<Card>>(null);
   const [view, setView] = useState<View>('checklist');
@@ -62,18 +62,17 @@ export function CollectionScreen(): ReactNode {
 
   const onMark = useCallback(
     (item: Collectable, caught: boolean) => {
-      mark([item], caught);
       // Its card leaves the list, and cannot be pressed again.
-      if (onlyMissing) offerUndo(`Caught ${nameOf(item)}`, () => mark([item], false));
+      if (onlyMissing) catchWithUndo([item], `Caught ${nameOf(item)}`);
+      else mark(item.creature.id, item.form?.id ?? null, caught);
     },
-    [mark, onlyMissing],
+    [mark, catchWithUndo, onlyMissing],
   );
   const markShown = async (): Promise<void> => {
     const count = formatCount(missing.length, 'creature or form', 'creatures and forms');
     const message = `This marks the ${count} that the checklist shows as not caught.`;
     if (!(await askToConfirm({ title: 'Mark all as caught?', message, confirmLabel: 'Mark as caught' }))) return;
-    mark(missing, true);
-    offerUndo(`Marked ${count}`, () => mark(missing, false));
+    catchWithUndo(missing, `Marked ${count}`);
   };
   const openGroup = (chosen: Group): void => {
     setGroup(chosen);

@@ -46,3 +46,15 @@ test('creatures and forms are ticked, counted by group, and outlive an update th
   await restartApp('/collection', { pack: whole });
   expect(await screen.findByText('2 of 3 caught')).toBeOnTheScreen();
 });
+
+test('Undo of "Mark all" keeps a creature that was marked by hand since', async () => {
+  await renderApp('/collection', { pack: packOf('1', CREATURES) });
+  await press('button', 'Mark all');
+  await press('button', 'Mark as caught');
+  await screen.findByText('3 of 3 caught');
+  await press('checkbox', /^Ash/);
+  jest.setSystemTime(Date.now() + 1000);
+  await press('checkbox', /^Ash/);
+  await press('button', 'Undo');
+  expect(screen.getByText('1 of 3 caught')).toBeOnTheScreen();
+});

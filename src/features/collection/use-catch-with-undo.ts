@@ -2,25 +2,26 @@ import { useCallback } from 'react';
 import { useRecordWriter } from '@/data/personal/use-records';
 import type { Collectable } from '@/rules/collection';
 import { caughtCreatureRecords, caughtFormRecords } from '@/schema/personal/collection';
+import { offerUndo } from '@/ui/toast';
 
-/** Marks any number in one write. Unlike `useCollection`, it keeps its identity when the collection changes. */
-export function useMarking(): (items: readonly Collectable[], caught: boolean) => void {
+/** Marks any number as caught in one write. Its Undo leaves alone those that the player has marked again since. */
+export function useCatchWithUndo(): (items: readonly Collectable[], message: string) => void {
   const creatures = useRecordWriter(caughtCreatureRecords);
   const forms = useRecordWriter(caughtFormRecords);
   return useCallback(
-    (items, caught) => {
-      const record = { caughtAt: Date.now() };
-      const write = (writer: typeof creatures, ids: string[]): void => {
-        if (ids.length > 0) void (caught ? writer.putAll(ids.map((id) => [id, record])) : writer.remove(ids));
-      };
-      write(
-        creatures,
-        items.flatMap(({ creature, form }) => (form ? [] : creature.id)),
-      );
-      write(
-        forms,
-        items.flatMap(({ form }) => form?.id ?? []),
-      );
+    (items, message) => {
+      const caughtAt = Date.now();
+      const batches = [
+        { writer: creatures, ids: items.flatMap(({ creature, form }) => (form ? [] : creature.id)) },
+        { writer: forms, ids: items.flatMap(({ form }) => form?.id ?? []) },
+      ];
+      for (const { writer, ids } of batches) void writer.putAll(ids.map((id) => [id, { caughtAt }]));
+      offerUndo(message, () => {
+        for (const { writer, ids } of batches) {
+          const records = writer.read();
+          void writer.remove(ids.filter((id) => records.get(id)?.caughtAt === caughtAt));
+        }
+      });
     },
     [creatures, forms],
   );

@@ -9,7 +9,7 @@ const pack = buildPack(plannerPack());
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 
 /** The app comes back to the front at this instant. */
-async function returnAt(instant: string): Promise<void> {
+async function returnAt(instant: string | Date): Promise<void> {
   jest.setSystemTime(new Date(instant));
   const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([type]) => type === 'change');
   await act(async () => listeners.forEach(([, listener]) => listener('active')));
@@ -56,4 +56,56 @@ it('finds eggs by what they hatch, and keeps the tracker of an egg that an updat
   expect(await screen.findByText('Removed in update')).toBeOnTheScreen();
   await restartApp('/eggs', { pack });
   expect(await screen.findByText('1 pat today')).toBeOnTheScreen();
+});
+
+async function trackEmberEgg(): Promise<void> {
+  await renderApp('/eggs/ember', { pack });
+  await press('Start hatch tracker');
+}
+
+it('Undo of "Give all pats" takes back only those pats, and only on their day', async () => {
+  jest.setSystemTime(new Date(2026, 4, 1, 23, 59, 58));
+  await trackEmberEgg();
+  await press('Pat Ember Egg');
+  await restartApp('/eggs');
+  await press('Give all pats');
+  await press('Undo a pat for Ember Egg');
+  await press('Undo');
+  expect(screen.getByText('0 of 2 pats today')).toBeOnTheScreen();
+
+  await press('Give all pats');
+  await returnAt(new Date(2026, 4, 2, 0, 0, 1));
+  await press('Pat Ember Egg');
+  await press('Undo');
+  expect(screen.getByText('1 of 2 pats today')).toBeOnTheScreen();
+});
+
+it('a reset that passes on another screen holds when travel turns the date back', async () => {
+  jest.setSystemTime(new Date(2026, 4, 1, 20));
+  await trackEmberEgg();
+  await press('Pat Ember Egg');
+  await restartApp('/tools');
+  await screen.findByRole('heading', { name: 'Tools' });
+  await returnAt(new Date(2026, 4, 2, 0, 30));
+  await returnAt(new Date(2026, 4, 1, 18, 30));
+  await restartApp('/eggs');
+  expect(await screen.findByText('0 of 2 pats today')).toBeOnTheScreen();
+});
+
+it('a reset time that is entered by mistake and put right loses no pats', async () => {
+  jest.setSystemTime(new Date(2026, 4, 1, 12));
+  const setResetTime = async (typed: string) => {
+    await fireEvent.changeText(await screen.findByLabelText('Reset time'), typed);
+    await fireEvent(screen.getByLabelText('Reset time'), 'submitEditing');
+  };
+  await renderApp('/settings', { pack });
+  await setResetTime('14');
+  await act(async () => router.push('/eggs/ember'));
+  await press('Start hatch tracker');
+  await press('Pat Ember Egg');
+  await act(async () => router.push('/settings'));
+  await setResetTime('4');
+  await setResetTime('14');
+  await restartApp('/eggs');
+  expect(await screen.findByText('1 of 2 pats today')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit/array';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useGameDay } from '@/data/personal/use-game-day';
 import { newRecordId, useRecords, useRecordWriter } from '@/data/personal/use-records';
-import { addPats, patsToday, rollOver } from '@/rules/hatch';
+import { addPats, patsToday, rollOver, takeBackPats } from '@/rules/hatch';
 import { type HatchTracker, hatchTrackerRecords } from '@/schema/personal/planners';
 import type { Egg } from '@/schema/planners';
 import { offerUndo } from '@/ui/toast';
@@ -28,16 +28,7 @@ export interface TrackerActions {
 /** Oldest first, as they stand today. */
 export function useTrackers(eggs: readonly Egg[]): TrackedEgg[] {
   const records = useRecords(hatchTrackerRecords);
-  const writer = useRecordWriter(hatchTrackerRecords);
   const today = useGameDay();
-
-  // A reset is saved once it is seen, so that flying back over midnight does not bring the old count back.
-  useEffect(() => {
-    for (const [id, record] of records) {
-      if (rollOver(record, today) !== record) void writer.update(id, (stored) => stored && rollOver(stored, today));
-    }
-    // oxlint-disable-next-line react/exhaustive-deps -- a failed save changes `records`, and must not be tried forever
-  }, [today, writer]);
 
   return useMemo(() => {
     const eggById = new Map(eggs.map((egg) => [egg.id, egg]));
@@ -56,18 +47,22 @@ export function useTrackerActions(): TrackerActions {
   return useMemo(() => {
     const pat: TrackerActions['pat'] = ({ id, limit }, count) =>
       void writer.update(id, (stored) => stored && addPats(stored, count, today, limit));
-    const restore = (trackers: readonly TrackedEgg[]): void =>
-      void writer.putAll(trackers.map(({ id, record }) => [id, record]));
+
     return {
       start: (egg) => void writer.put(newRecordId(), { eggId: egg.id, startedAt: Date.now(), pats: 0, day: today }),
       pat,
       patAll: (trackers) => {
         for (const tracker of trackers) pat(tracker, tracker.due);
-        offerUndo('All pats given', () => restore(trackers));
+        offerUndo('All pats given', () => {
+          for (const { id, record, due } of trackers) {
+            const { day } = rollOver(record, today);
+            void writer.update(id, (stored) => stored && takeBackPats(stored, due, day));
+          }
+        });
       },
-      stop: (tracker) => {
-        void writer.remove([tracker.id]);
-        offerUndo('Tracker removed', () => restore([tracker]));
+      stop: ({ id, record }) => {
+        void writer.remove([id]);
+        offerUndo('Tracker removed', () => void writer.update(id, (current = record) => current));
       },
     };
   }, [writer, today]);

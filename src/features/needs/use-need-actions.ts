@@ -4,6 +4,8 @@ import type { EntryKey } from '@/schema/entry-key';
 import { type NeededItem, neededItemRecords, ownedItemRecords } from '@/schema/personal/planners';
 import { offerUndo } from '@/ui/toast';
 
+const FIRST_QUANTITY = 1;
+
 export interface NeedActions {
   /** Puts the item at the top, needed once unless it already has a quantity. */
   add: (key: EntryKey) => void;
@@ -19,13 +21,16 @@ export function useNeedActions(): NeedActions {
     () => ({
       add: (key) => {
         const addedAt = Date.now();
-        void needed.update(key, (item) => ({ quantity: item?.quantity ?? 1, addedAt }));
+        void needed.update(key, (item) => ({ quantity: item?.quantity ?? FIRST_QUANTITY, addedAt }));
       },
       setNeeded: (key, quantity) => void needed.update(key, (item) => item && { ...item, quantity }),
       setOwned: (key, quantity) => void owned.update(key, () => (quantity > 0 ? { quantity } : undefined)),
       remove: (key, name, record) => {
         void needed.remove([key]);
-        offerUndo(`Removed ${name}`, () => void needed.put(key, record));
+        // If it was added again since, a quantity that the player has entered stays.
+        const restore = (again?: NeededItem): NeededItem =>
+          again && again.quantity !== FIRST_QUANTITY ? again : record;
+        offerUndo(`Removed ${name}`, () => void needed.update(key, restore));
       },
     }),
     [needed, owned],

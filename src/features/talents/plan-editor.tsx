@@ -19,7 +19,6 @@ import { Screen } from '@/ui/screen';
 import { useShareLink } from '@/ui/share-link';
 import { OpenLinkButton } from '@/ui/share-open-link';
 import { space } from '@/ui/theme';
-import { offerUndo } from '@/ui/toast';
 import { useBuild } from './build';
 import { PlansSheet } from './plans-sheet';
 import { TalentBoard } from './talent-board';
@@ -29,13 +28,8 @@ import { type PlanBook, usePlanBook } from './use-plan-book';
 
 export const TITLE = 'Talent Tree';
 
-function MissingNodes({ ids, edit }: { ids: string[]; edit: PlanBook['edit'] }): ReactNode {
-  const forget = (): void => {
-    edit(({ nodeIds }) => ({ nodeIds: nodeIds.filter((id) => !ids.includes(id)) }));
-    offerUndo(`Forgot ${formatCount(ids.length, 'talent')}`, () =>
-      edit(({ nodeIds }) => ({ nodeIds: [...nodeIds, ...ids] })),
-    );
-  };
+function MissingNodes({ ids, takeOut }: { ids: string[]; takeOut: PlanBook['takeOut'] }): ReactNode {
+  const forget = (): void => takeOut(ids, `Forgot ${formatCount(ids.length, 'talent')}`);
   return (
     <Row wrap spread>
       <Badge icon={CircleOff} label={`${REMOVED_IN_UPDATE}: ${formatCount(ids.length, 'talent')}`} />
@@ -51,7 +45,7 @@ interface TreeEditorProps {
   onShowPlans: () => void;
 }
 
-function TreeEditor({ tree, book: { plan, edit }, treeChips, onShowPlans }: TreeEditorProps): ReactNode {
+function TreeEditor({ tree, book: { plan, edit, takeOut }, treeChips, onShowPlans }: TreeEditorProps): ReactNode {
   const build = useBuild(tree, plan?.nodeIds);
   const actions = useNodeActions(build, edit);
   const [listing, setListing] = useState(false);
@@ -62,7 +56,7 @@ function TreeEditor({ tree, book: { plan, edit }, treeChips, onShowPlans }: Tree
         <IconButton label="Show as a list" icon={List} onPress={() => setListing(true)} />
       </Row>
       <TalentBoard key={tree.id} build={build} actions={actions}>
-        {build.missingIds.length > 0 && <MissingNodes ids={build.missingIds} edit={edit} />}
+        {build.missingIds.length > 0 && <MissingNodes ids={build.missingIds} takeOut={takeOut} />}
         <Row wrap spread>
           <Button
             label={plan?.name ?? 'Plans'}

@@ -20,7 +20,6 @@ import { Sheet } from '@/ui/sheet';
 import { ShortList } from '@/ui/short-list';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { offerUndo } from '@/ui/toast';
 import { type PlanBook, useCreatePlan } from './use-plan-book';
 
 interface PlansSheetProps {
@@ -40,8 +39,7 @@ export function PlansSheet({ trees, book, onClose }: PlansSheetProps): ReactNode
   };
   const clear = ({ name, nodeIds }: SavedPlan): void => {
     onClose();
-    book.edit(() => ({ nodeIds: [] }));
-    offerUndo(`Cleared “${name}”`, () => book.edit(() => ({ nodeIds })));
+    book.takeOut(nodeIds, `Cleared “${name}”`);
   };
   const describe = ({ treeId, nodeIds, inNeeds }: SavedPlan): string =>
     [

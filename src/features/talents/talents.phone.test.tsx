@@ -84,3 +84,45 @@ it('shares a plan, and heals a saved one when an update brings its missing talen
   await press(/^Plans/);
   expect(screen.getAllByText('Forest · 4 talents')).toHaveLength(2);
 });
+
+it('Undo of a cleared plan keeps the talents that were taken since', async () => {
+  await renderApp('/talents', { pack });
+  await tap('Roots');
+  await tap('Bark');
+  await press(/^Plans/);
+  await press('Clear');
+  await tap('Roots');
+  await tap('Sap');
+  await press('Undo');
+  expect(await totals()).toHaveTextContent(/^3 points/);
+});
+
+it('Undo of a path marked as unlocked keeps what a later mark stands on', async () => {
+  const star = (name: string) => screen.findByRole('checkbox', { name: `Unlocked in game: ${name}` });
+  const deep = plannerPack();
+  deep['talents.csv'] = deep['talents.csv'].replace('Sap,2,1,roots', 'Sap,2,1,bark');
+  await renderApp('/talents', { pack: buildPack(deep) });
+  await press('Show as a list');
+  await fireEvent.press(await star('Bark'));
+  await fireEvent.press(await star('Sap'));
+  await press('Close');
+  await press('Undo');
+  await press('Show as a list');
+  for (const name of ['Roots', 'Bark', 'Sap']) expect(await star(name)).toBeChecked();
+});
+
+it('Undo of a removed need keeps a quantity that was entered since', async () => {
+  await renderApp('/needs?add=materials:ore', { pack });
+  await fireEvent.changeText(await screen.findByLabelText('Need: Ore'), '12');
+  for (const [typedSince, expected] of [
+    [null, '12'],
+    ['30', '30'],
+  ]) {
+    await press('Remove Ore');
+    await act(async () => router.setParams({ add: 'materials:ore' }));
+    const field = await screen.findByLabelText('Need: Ore');
+    if (typedSince) await fireEvent.changeText(field, typedSince);
+    await press('Undo');
+    expect(field).toHaveDisplayValue(expected);
+  }
+});

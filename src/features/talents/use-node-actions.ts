@@ -1,6 +1,6 @@
 import { useAddOwned } from '@/data/personal/use-needs';
 import { useRecords, useRecordWriter } from '@/data/personal/use-records';
-import { dropNode, nodesOf, pathTo, takeNodes, totalsOf, withDependents } from '@/rules/talents';
+import { dropNode, nodesOf, pathTo, takeNodes, totalsOf, withDependents, withPrerequisites } from '@/rules/talents';
 import { ownedItemRecords, unlockedTalentRecords } from '@/schema/personal/planners';
 import type { TalentNode, TalentTree } from '@/schema/planners';
 import { formatCount } from '@/ui/format';
@@ -23,6 +23,13 @@ function useToggleUnlocked(tree: TalentTree, unlocked: Build['unlocked']): NodeA
   const mark = (nodes: TalentNode[]): void =>
     void writer.putAll(nodes.map(({ id }) => [id, { unlockedAt: Date.now() }]));
   const unmark = (nodes: TalentNode[]): void => void writer.remove(nodes.map(({ id }) => id));
+  const undoMark = (nodes: TalentNode[]): void => {
+    const markedSince = [...writer.read().keys()].filter(
+      (id) => !unlocked.has(id) && !nodes.some((node) => node.id === id),
+    );
+    const stillNeeded = withPrerequisites(tree, markedSince);
+    unmark(nodes.filter(({ id }) => !stillNeeded.has(id)));
+  };
 
   return (node) => {
     if (unlocked.has(node.id)) {
@@ -39,7 +46,7 @@ function useToggleUnlocked(tree: TalentTree, unlocked: Build['unlocked']): NodeA
     const spend = (): void => spent.forEach(({ item, quantity }) => addOwned(item.key, -quantity));
     if (spent.length > 0) {
       showToast({ message: `${message}. Take the cost from what you own?`, action: { label: 'Subtract', run: spend } });
-    } else if (nodes.length > 1) offerUndo(message, () => unmark(nodes));
+    } else if (nodes.length > 1) offerUndo(message, () => undoMark(nodes));
   };
 }
 

@@ -1,3 +1,4 @@
+import { difference, union } from 'es-toolkit/array';
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { newRecordId, usePreference, useRecordWriter } from '@/data/personal/use-records';
@@ -21,6 +22,8 @@ export interface PlanBook {
   open: (treeId: string, planId?: string) => void;
   /** Changes the open plan, starting one if need be. `change` must be pure. */
   edit: (change: (plan: TalentPlan) => Partial<TalentPlan>) => void;
+  /** Takes nodes out of the open plan. Its Undo adds them to whatever the plan holds by then. */
+  takeOut: (nodeIds: readonly string[], message: string) => void;
   remove: (plan: SavedPlan) => void;
 }
 
@@ -68,22 +71,28 @@ export function usePlanBook(trees: readonly TalentTree[]): PlanBook {
     navigation.setParams({ tree: undefined, node: undefined, plan: undefined });
   }, [askedTreeId, planId, setLast, navigation]);
 
+  const edit: PlanBook['edit'] = (change) => {
+    const updatedAt = Date.now();
+    const apply = (current: TalentPlan): TalentPlan => ({ ...current, ...change(current), updatedAt });
+    if (plan) void writer.update(plan.id, (stored) => stored && apply(healPlan(trees, stored)));
+    else if (treeId !== undefined)
+      void create(apply({ name: freshName, treeId, nodeIds: [], inNeeds: false, updatedAt }));
+  };
+
   return {
     plans,
     tree: treeById(treeId),
     plan,
     freshName,
     open: (id, openedId) => setLast({ treeId: id, planId: openedId ?? null }),
-    edit: (change) => {
-      const updatedAt = Date.now();
-      const apply = (current: TalentPlan): TalentPlan => ({ ...current, ...change(current), updatedAt });
-      if (plan) void writer.update(plan.id, (stored) => stored && apply(healPlan(trees, stored)));
-      else if (treeId !== undefined)
-        void create(apply({ name: freshName, treeId, nodeIds: [], inNeeds: false, updatedAt }));
+    edit,
+    takeOut: (ids, message) => {
+      edit(({ nodeIds }) => ({ nodeIds: difference(nodeIds, ids) }));
+      offerUndo(message, () => edit(({ nodeIds }) => ({ nodeIds: union(nodeIds, ids) })));
     },
     remove: ({ id, ...record }) => {
       void writer.remove([id]);
-      offerUndo(`Deleted “${record.name}”`, () => void writer.put(id, record));
+      offerUndo(`Deleted “${record.name}”`, () => void writer.update(id, (current = record) => current));
     },
   };
 }

@@ -1,8 +1,8 @@
-import { dropRightWhile } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { type IndexedCatalog, useCatalog } from '@/data/content/use-catalog';
 import { isPlaceholder, References } from '@/rules/share-references';
 import type { AttackBook } from '@/rules/team-roster';
+import { fitSlots } from '@/rules/team-slots';
 import { type Fighter, fighterOf } from '@/rules/teams';
 import type { Creature } from '@/schema/catalog';
 import type { PackRules, Range } from '@/schema/pack-rules';
@@ -18,21 +18,6 @@ export interface Occupant {
 
 export function levelRange(rules: PackRules): Range {
   return (rules.stats || rules.catch).level;
-}
-
-/** As many slots as the pack's teams have. Members beyond that, from other game data, are kept. */
-export function fitSlots(slots: TeamSlots, teamSize: number): TeamSlots {
-  const length = Math.max(teamSize, dropRightWhile(slots, (slot) => slot === null).length);
-  return Array.from({ length }, (_, index) => slots[index] ?? null);
-}
-
-export function withNewcomers(slots: TeamSlots, newcomers: readonly TeamMember[]): TeamSlots {
-  const waiting = [...newcomers];
-  return slots.map((slot) => slot ?? waiting.shift() ?? null);
-}
-
-export function withSlot(slots: TeamSlots, index: number, member: TeamMember | null): TeamSlots {
-  return slots.map((slot, at) => (at === index ? member : slot));
 }
 
 export function memberOf({ creature, form, level }: Fighter): TeamMember {

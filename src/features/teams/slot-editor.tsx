@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import type { AttackBook } from '@/rules/team-roster';
+import { withSlot } from '@/rules/team-slots';
 import { teamLevel } from '@/rules/teams';
 import { CreaturePicker } from '@/ui/creature-picker';
 import { MemberSheet } from './member-sheet';
-import { type Lineup, withSlot } from './members';
+import type { Lineup } from './members';
 import { SlotGrid } from './slot-grid';
 import type { OpenTeam } from './use-open-team';
 

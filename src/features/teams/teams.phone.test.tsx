@@ -95,3 +95,22 @@ test('coverage works at 1.6× where the pack says so', async () => {
   await screen.findByRole('heading', { name: 'Hits 1 of 18 elements' });
   expect(await screen.findByText('Glim: 1.6× with Ray')).toBeVisible();
 });
+
+test('Undo keeps the members that joined since, and says so when that leaves no room', async () => {
+  await renderApp('/teams?add=torch', { pack: arena });
+  await add('Fern');
+  await press('button', 'Undo');
+  expect(members().slice(0, 2)).toEqual(['Add creature', 'Fern']);
+
+  await press('button', 'Clear');
+  for (const name of ['Brook', 'Marsh']) await add(name);
+  await press('button', 'Undo');
+  expect(members()).toEqual(['Brook', 'Marsh', 'Fern', 'Add creature']);
+
+  await press('button', 'Slot 3: Fern');
+  await press('button', 'Remove');
+  for (const name of ['Torch', 'Hollow']) await add(name);
+  await press('button', 'Undo');
+  expect(members()).toEqual(['Brook', 'Marsh', 'Torch', 'Hollow']);
+  expect(screen.getByText('The team has filled up since, so 1 creature could not return.')).toBeOnTheScreen();
+});

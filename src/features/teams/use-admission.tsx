@@ -1,13 +1,14 @@
 import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
+import { withNewcomers, withSlot } from '@/rules/team-slots';
 import type { TeamMember } from '@/schema/personal/battle';
 import { REMOVED_IN_UPDATE } from '@/ui/entry-link';
 import { Picker } from '@/ui/picker';
 import { useRouteParams } from '@/ui/route-params';
 import { showToast } from '@/ui/toast';
 import { FighterIcon } from './fighter-row';
-import { creatureOf, type Lineup, linkedMember, withNewcomers, withSlot } from './members';
+import { creatureOf, type Lineup, linkedMember } from './members';
 import type { OpenTeam } from './use-open-team';
 
 interface Admission {

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { useMemo } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { newRecordId, usePreference, useRecords, useRecordWriter } from '@/data/personal/use-records';
+import { fitSlots, undoSlots } from '@/rules/team-slots';
 import {
   NEW_TEAM_ID,
   openTeamPreference,
@@ -9,8 +10,8 @@ import {
   teamRecords,
   type TeamSlots,
 } from '@/schema/personal/battle';
-import { offerUndo } from '@/ui/toast';
-import { fitSlots } from './members';
+import { formatCount } from '@/ui/format';
+import { offerUndo, showToast } from '@/ui/toast';
 
 const NO_SLOTS: TeamSlots = [];
 
@@ -60,10 +61,17 @@ export function useOpenTeam(): OpenTeam {
       const edited = fitSlots(next(fitSlots(current, teamSize)), teamSize);
       return isEqual(edited, savedSlots) ? undefined : edited;
     });
-  const restoreDraft = (): void => void drafts.update(id, () => draft);
   const editWithUndo: OpenTeam['editWithUndo'] = (message, next) => {
+    const slotsNow = (): TeamSlots => fitSlots(drafts.read().get(id) ?? savedSlots, teamSize);
+    const before = slotsNow();
     edit(next);
-    offerUndo(message, restoreDraft);
+    const after = slotsNow();
+    offerUndo(message, () => {
+      const { leftOut } = undoSlots(before, after, slotsNow());
+      edit((now) => undoSlots(before, after, now).slots);
+      if (leftOut === 0) return;
+      showToast({ message: `The team has filled up since, so ${formatCount(leftOut, 'creature')} could not return.` });
+    });
   };
   return {
     id,
@@ -87,8 +95,8 @@ export function useOpenTeam(): OpenTeam {
       void teams.remove([id]);
       void drafts.remove([id]);
       offerUndo(`Deleted “${saved.name}”`, () => {
-        void teams.put(id, saved);
-        restoreDraft();
+        void teams.update(id, (current = saved) => current);
+        void drafts.update(id, (current = draft) => current);
         open(id);
       });
     },

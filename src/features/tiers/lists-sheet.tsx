@@ -17,7 +17,6 @@ import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { offerUndo } from '@/ui/toast';
 import { DEFAULT_NAME, freeName, type TierLists } from './use-tier-lists';
 
 export function ListsSheet({ lists, onClose }: { lists: TierLists; onClose: () => void }): ReactNode {
@@ -57,13 +56,7 @@ export function ListsSheet({ lists, onClose }: { lists: TierLists; onClose: () =
               onClose();
               lists.open(other.id);
             }}
-            actions={
-              <IconButton
-                label={`Delete ${other.name}`}
-                icon={Trash}
-                onPress={() => offerUndo(`Deleted ${other.name}`, lists.remove(other))}
-              />
-            }
+            actions={<IconButton label={`Delete ${other.name}`} icon={Trash} onPress={() => lists.remove(other)} />}
           />
         ))}
       </View>

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
 import { baseTotal } from '@/rules/stats';
+import { undoMove } from '@/rules/tier-undo';
 import { moveCreature, placeOf, POOL } from '@/rules/tiers';
-import type { TierRow } from '@/schema/personal/tiers';
 import { Button, IconButton } from '@/ui/button';
 import { ElementBadge } from '@/ui/element';
 import { formatDexNumber, formatNumber } from '@/ui/format';
@@ -16,35 +16,37 @@ import { creatureHref } from '@/ui/routes';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { leaf, space } from '@/ui/theme';
-import { offerUndo } from '@/ui/toast';
 import { Touchable } from '@/ui/touchable';
 import { POOL_LABEL } from './board';
 import { missingName, tierColor } from './tier-look';
 import { Face } from './tile';
-import type { EditRows } from './use-tier-lists';
+import type { TierLists } from './use-tier-lists';
 
 interface MoveSheetProps {
   creatureId: string;
-  rows: TierRow[];
-  editRows: EditRows;
+  lists: TierLists;
   /** While going through the pool: the sheet stays open after a move, and a creature can be skipped. */
   inTurn?: { left: number; skip: () => void };
   onClose: () => void;
 }
 
 /** Tap-to-move: all that a drag can do, for a thumb, a keyboard or a screen reader. */
-export function MoveSheet({ creatureId, rows, editRows, inTurn, onClose }: MoveSheetProps): ReactNode {
+export function MoveSheet({ creatureId, lists, inTurn, onClose }: MoveSheetProps): ReactNode {
+  const { rows } = lists.list;
   const creature = useCatalog().creatureById.get(creatureId);
   const name = creature?.name ?? missingName(creatureId);
   const place = placeOf(rows, creatureId);
   const home = rows[place.row];
   const putAt = (row: number, index: number): void =>
-    editRows((current) => moveCreature(current, creatureId, { row, index }));
+    lists.editRows((current) => moveCreature(current, creatureId, { row, index }));
   const moveTo = (row: number): void => {
     if (!inTurn) onClose();
     if (row === place.row) return;
-    putAt(row, Infinity);
-    offerUndo(`Moved ${name} to ${rows[row]?.label ?? POOL_LABEL}`, () => putAt(place.row, place.index));
+    lists.editWithUndo(
+      `Moved ${name} to ${rows[row]?.label ?? POOL_LABEL}`,
+      (current) => moveCreature(current, creatureId, { row, index: Infinity }),
+      (now, change) => undoMove(now, change, creatureId),
+    );
   };
   return (
     <Sheet title={name} onClose={onClose}>

@@ -4,21 +4,19 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { insertRow, moveRow, removeRow, renameRow } from '@/rules/tiers';
-import type { TierRow } from '@/schema/personal/tiers';
 import { Button } from '@/ui/button';
 import { askForText } from '@/ui/dialogs';
 import { Sheet } from '@/ui/sheet';
-import { offerUndo } from '@/ui/toast';
-import type { EditRows } from './use-tier-lists';
+import type { TierLists } from './use-tier-lists';
 
 interface RowSheetProps {
   index: number;
-  rows: TierRow[];
-  editRows: EditRows;
+  lists: TierLists;
   onClose: () => void;
 }
 
-export function RowSheet({ index, rows, editRows, onClose }: RowSheetProps): ReactNode {
+export function RowSheet({ index, lists: { list, editRows, editWithUndo }, onClose }: RowSheetProps): ReactNode {
+  const { rows } = list;
   const row = rows[index];
   if (!row) return null;
   const rename = async (): Promise<void> => {
@@ -32,8 +30,11 @@ export function RowSheet({ index, rows, editRows, onClose }: RowSheetProps): Rea
   };
   const remove = (): void => {
     onClose();
-    editRows((current) => removeRow(current, index));
-    offerUndo(`Removed row ${row.label}`, () => editRows((current) => insertRow(current, index, row)));
+    editWithUndo(
+      `Removed row ${row.label}`,
+      (current) => removeRow(current, index),
+      (now) => insertRow(now, index, row),
+    );
   };
   return (
     <Sheet title={`Row ${row.label}`} onClose={onClose}>

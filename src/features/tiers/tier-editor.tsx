@@ -37,7 +37,7 @@ export function TierEditor({ lists }: { lists: TierLists }): ReactNode {
   };
   const onPressCreature = useCallback((id: string) => open({ type: 'creature', id }), []);
   const onPressRow = useCallback((index: number) => open({ type: 'row', index }), []);
-  const editing = { rows, editRows: lists.editRows, onClose: close };
+  const editing = { lists, onClose: close };
   const nextInTurn = sheet?.type === 'inTurn' ? pool[sheet.skipped] : undefined;
   if (sheet?.type === 'inTurn' && nextInTurn === undefined) open(null);
 

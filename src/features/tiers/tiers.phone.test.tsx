@@ -220,3 +220,21 @@ test('the image is captured once its icons are there, and handed over under a sa
   if (Platform.OS === 'android') saved = `${name}: ${readFileSync(join(phone().home, name))}`;
   expect(saved).toBe(`${name}: the captured view`);
 });
+
+test('Undo of a move or a reset keeps the rows that were moved and added since', async () => {
+  await renderApp('/tiers', { pack: first });
+  await move('Ash, Unranked', 'S');
+  await move('Ash, S', 'B');
+  await press(/^Row S/);
+  await press('Move down');
+  await press('Undo');
+  expect(ranked()).toEqual(['Ash, S']);
+
+  await press('Reset');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Reset' }).at(-1)!);
+  await press('Add row');
+  await answer('Label', 'F');
+  await press('Undo');
+  await restartApp('/tiers');
+  await waitFor(() => expect(rows()).toEqual(['A 0', 'S 1', 'B 0', 'C 0', 'D 0', 'F 0']));
+});

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
+import { undoReplace } from '@/rules/tier-undo';
 import { emptyRows, fillKeepsLabels, fillRows } from '@/rules/tiers';
-import type { TierRow } from '@/schema/personal/tiers';
 import { Button } from '@/ui/button';
 import { Chip, ChipGroup } from '@/ui/chip';
 import { askToConfirm } from '@/ui/dialogs';
@@ -18,7 +18,6 @@ import { Row } from '@/ui/layout';
 import { useShareLink } from '@/ui/share-link';
 import { Text } from '@/ui/text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
-import { offerUndo } from '@/ui/toast';
 import { Touchable } from '@/ui/touchable';
 import { useTierImage } from './use-tier-image';
 import type { TierLists } from './use-tier-lists';
@@ -29,7 +28,7 @@ interface ToolbarProps {
   onOpenLists: () => void;
 }
 
-export function Toolbar({ lists: { list, editRows }, unrankedCount, onOpenLists }: ToolbarProps): ReactNode {
+export function Toolbar({ lists: { list, editWithUndo }, unrankedCount, onOpenLists }: ToolbarProps): ReactNode {
   const { creatures, pack } = useCatalog();
   const { tiers } = pack.rules;
   const share = useShareLink('tiers');
@@ -37,10 +36,6 @@ export function Toolbar({ lists: { list, editRows }, unrankedCount, onOpenLists 
   const progress = `${formatNumber(creatures.length - unrankedCount)} of ${formatNumber(creatures.length)} ranked`;
   const defaultRows = `The default rows come back: ${tiers.map(({ label }) => label).join(', ')}.`;
 
-  const replaceRows = (done: string, next: (rows: TierRow[]) => TierRow[]): void => {
-    editRows(next);
-    offerUndo(done, () => editRows(() => list.rows));
-  };
   const fill = async (): Promise<void> => {
     const confirmed = await askToConfirm({
       title: 'Fill from base stats?',
@@ -49,7 +44,7 @@ export function Toolbar({ lists: { list, editRows }, unrankedCount, onOpenLists 
       }`,
       confirmLabel: 'Fill',
     });
-    if (confirmed) replaceRows('Filled from base stats', (rows) => fillRows(rows, creatures, tiers));
+    if (confirmed) editWithUndo('Filled from base stats', (rows) => fillRows(rows, creatures, tiers), undoReplace);
   };
   const reset = async (): Promise<void> => {
     const confirmed = await askToConfirm({
@@ -58,7 +53,7 @@ export function Toolbar({ lists: { list, editRows }, unrankedCount, onOpenLists 
       confirmLabel: 'Reset',
       destructive: true,
     });
-    if (confirmed) replaceRows('List reset', () => emptyRows(tiers));
+    if (confirmed) editWithUndo('List reset', () => emptyRows(tiers), undoReplace);
   };
 
   return (

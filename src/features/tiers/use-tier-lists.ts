@@ -4,12 +4,20 @@ import { useCatalog } from '@/data/content/use-catalog';
 import { newRecordId, usePreference, useRecords, useRecordWriter } from '@/data/personal/use-records';
 import { LINK_LIMITS, type SharedTierList } from '@/rules/share-payloads';
 import { References } from '@/rules/share-references';
+import type { RowsChange } from '@/rules/tier-undo';
 import { emptyRows, withoutRepeats } from '@/rules/tiers';
 import { openTierListPreference, type TierList, tierListRecords, type TierRow } from '@/schema/personal/tiers';
+import { offerUndo } from '@/ui/toast';
 
 export const DEFAULT_NAME = 'My tier list';
 
 export type EditRows = (next: (rows: TierRow[]) => TierRow[]) => void;
+
+export type EditWithUndo = (
+  message: string,
+  next: (rows: TierRow[]) => TierRow[],
+  undo: (now: TierRow[], change: RowsChange) => TierRow[],
+) => void;
 
 export interface TierLists {
   /** Oldest first. */
@@ -22,9 +30,10 @@ export interface TierLists {
   create: (list: SharedTierList) => Promise<boolean>;
   /** `next` must be pure. */
   editRows: EditRows;
+  /** Offers an Undo, which `undo` works out from the rows as they are by then. Both functions must be pure. */
+  editWithUndo: EditWithUndo;
   rename: (name: string) => void;
-  /** Returns the function that undoes it. */
-  remove: (list: TierList & { id: string }) => () => void;
+  remove: (list: TierList & { id: string }) => void;
 }
 
 export function freeName(wanted: string, lists: readonly { name: string }[]): string {
@@ -70,26 +79,35 @@ export function useTierLists(): TierLists {
     open(id);
     return writer.put(id, { name: freeName(name, saved), rows, createdAt: Date.now() });
   };
-  // An Undo may come from the render before the first edit, and must find the list that this edit saved.
-  let id = stored?.id;
-  const edit = (next: (current: SharedTierList) => Partial<SharedTierList>): void => {
-    if (id === undefined) {
-      id = newRecordId();
-      void add(id, list);
-    }
-    void writer.update(id, (current) => current && { ...current, ...next(current) });
+  /** The open list's id. An empty list is saved by its first edit. */
+  const savedId = (): string => {
+    const [existing] = stored ? [stored.id] : writer.read().keys();
+    if (existing !== undefined) return existing;
+    const id = newRecordId();
+    void add(id, list);
+    return id;
   };
+  const editRowsOf = (id: string, next: Parameters<EditRows>[0]): void =>
+    void writer.update(id, (current) => current && { ...current, rows: next(healed(current.rows, references)) });
   return {
     saved,
     openId: stored?.id ?? null,
     list,
     open,
     create: (shared) => add(newRecordId(), shared),
-    editRows: (next) => edit(({ rows }) => ({ rows: next(healed(rows, references)) })),
-    rename: (name) => edit(() => ({ name })),
-    remove: ({ id: removedId, ...removed }) => {
-      void writer.remove([removedId]);
-      return () => void writer.put(removedId, removed);
+    editRows: (next) => editRowsOf(savedId(), next),
+    editWithUndo: (message, next, undo) => {
+      const id = savedId();
+      const rowsNow = (): TierRow[] => healed(writer.read().get(id)?.rows ?? [], references);
+      const before = rowsNow();
+      editRowsOf(id, next);
+      const change = { before, after: rowsNow() };
+      offerUndo(message, () => editRowsOf(id, (now) => undo(now, change)));
+    },
+    rename: (name) => void writer.update(savedId(), (current) => current && { ...current, name }),
+    remove: ({ id, ...removed }) => {
+      void writer.remove([id]);
+      offerUndo(`Deleted “${removed.name}”`, () => void writer.update(id, (current = removed) => current));
     },
   };
 }
