@@ -46,7 +46,7 @@ test('acceptance check 2: the download shows its progress, then Home opens on 97
   });
   await page.goto('/');
 
-  await expect(page.getByText(`Downloading ${version}`)).toBeVisible();
+  await expect(page.getByText(`Downloading version ${version}`)).toBeVisible();
   await expect(page.getByText('50%')).toBeVisible();
   await expect(page.getByText(/^[\d.]+ MB of [\d.]+ MB$/)).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '50');

@@ -68,7 +68,7 @@ test('Settings shows the data, finds an update and installs it, and says so when
   await context.setOffline(false);
 
   await press(app, 'Retry');
-  await expect(app.getByText(/Version 2.0 is available \(\d+ kB\)/)).toBeVisible();
+  await expect(app.getByText(/Version 2.0 is available \(\d+\skB\)/)).toBeVisible();
   await press(app, 'Install update');
   await installed(app, '2.0').toBeVisible();
   await press(app, 'Check for update');

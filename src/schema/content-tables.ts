@@ -136,3 +136,18 @@ export interface ContentTables {
   markerSources: MarkerSourcesTable;
   searchKeys: SearchKeysTable;
 }
+
+/** The tables that come straight from the source. Indexes that are derived from them are not among these. */
+export const ROW_TABLES = [
+  'entries',
+  'links',
+  'skills',
+  'learnsets',
+  'creatureTraits',
+  'markers',
+  'drops',
+  'itemFlows',
+  'markerSources',
+] as const;
+
+export const CONTENT_TABLES: (keyof ContentTables)[] = ['documents', ...ROW_TABLES, 'markerColumns', 'searchKeys'];

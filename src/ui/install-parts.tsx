@@ -48,7 +48,7 @@ function Bar({ progress }: { progress: Progress }): ReactNode {
 }
 
 /** A running job, with one Cancel button that keeps the focus from step to step. */
-export function InstallProgress({ status }: { status: InstallStatus }): ReactNode {
+export function InstallProgress({ status, waitingLabel }: { status: InstallStatus; waitingLabel: string }): ReactNode {
   const isCancelling = status.state === 'cancelling';
   return (
     <Column gap="sm">
@@ -56,7 +56,7 @@ export function InstallProgress({ status }: { status: InstallStatus }): ReactNod
         <Bar progress={status.progress} />
       ) : (
         <Text variant="name" aria-live="polite">
-          {isCancelling ? 'Cancelling…' : 'Looking for the game data…'}
+          {isCancelling ? 'Cancelling…' : waitingLabel}
         </Text>
       )}
       <Button label="Cancel" icon={X} disabled={isCancelling} onPress={cancelInstall} />

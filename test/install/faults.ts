@@ -116,12 +116,12 @@ export const FAULTS: Fault[] = [
   inTheZip('more bytes than the zip declares', /more bytes than it declares/, { zip: understateSize }),
   inTheZip(
     'a database that is not one',
-    /database can't be used/,
+    /database can't be used: it is damaged/,
     withDatabase(() => noise('junk', 8192)),
   ),
   inTheZip(
     'a cut database',
-    /database can't be used/,
+    /database can't be used: it is damaged/,
     withDatabase((database) => database.subarray(0, 8192)),
   ),
   inTheZip(

@@ -3,26 +3,14 @@ import * as z from 'zod/mini';
 import { readDocument } from '@/data/content/documents';
 import type { ContentDatabase, OpenPack } from '@/data/content/open-pack';
 import { openContentDatabase } from '@/platform/sqlite';
-import type { ContentTables } from '@/schema/content-tables';
+import { CONTENT_TABLES } from '@/schema/content-tables';
 import { BUNDLE_SCHEMA_VERSION } from '@/schema/manifest';
 import { InstallError, installError, reasonOf } from './install-error';
 
 export type Content = Pick<OpenPack, 'database' | 'catalog'>;
 
-const TABLES: (keyof ContentTables)[] = [
-  'documents',
-  'entries',
-  'links',
-  'skills',
-  'learnsets',
-  'creatureTraits',
-  'markers',
-  'drops',
-  'itemFlows',
-  'markerSources',
-  'markerColumns',
-  'searchKeys',
-];
+/** How SQLite words it, inside whatever codes each platform adds. */
+const DAMAGE = /malformed|not a database/;
 
 const name = z.string().check(z.minLength(1));
 const list = z.array(z.object({ id: z.string(), name: z.string() }));
@@ -58,11 +46,11 @@ async function readCheckedCatalog(database: ContentDatabase): Promise<Content['c
   if ((version.rows[0]?.user_version ?? 0) > BUNDLE_SCHEMA_VERSION) throw installError('tooNew');
 
   const tables = await sql<{ name: string }>`SELECT name FROM sqlite_schema WHERE type = 'table'`.execute(database);
-  const missing = TABLES.find((table) => !tables.rows.some((row) => row.name === table));
-  if (missing) throw new Error(`it has no "${missing}" table.`);
+  const missing = CONTENT_TABLES.find((table) => !tables.rows.some((row) => row.name === table));
+  if (missing) throw installError('badDatabase', `it has no "${missing}" table.`);
 
   const catalog = await readDocument(database, 'catalog');
-  if (!catalogOutline.safeParse(catalog).success) throw new Error('its catalog is incomplete.');
+  if (!catalogOutline.safeParse(catalog).success) throw installError('badDatabase', 'its catalog is incomplete.');
   return catalog;
 }
 
@@ -71,6 +59,8 @@ export async function testOpenContent(folder: string): Promise<Content> {
   try {
     return await openWith(folder, readCheckedCatalog);
   } catch (error) {
-    throw error instanceof InstallError ? error : installError('badDatabase', reasonOf(error));
+    if (error instanceof InstallError) throw error;
+    const reason = reasonOf(error);
+    throw installError('badDatabase', DAMAGE.test(reason) ? 'it is damaged.' : `it did not open (${reason}).`);
   }
 }

@@ -52,7 +52,7 @@ async function wasReplaced(error: unknown, source: BundleSource, manifest: Manif
 export function stageDownload(source: BundleSource, manifest: Manifest, report: Report): Promise<OpenPack> {
   const { version, sizeBytes, unpackedBytes, checksum } = manifest;
   const at = (step: Progress['step'], bytes = sizeBytes): void =>
-    report({ step, label: version, bytes, totalBytes: sizeBytes });
+    report({ step, label: `version ${version}`, bytes, totalBytes: sizeBytes });
 
   return inFolder(tagOf(checksum), sizeBytes + unpackedBytes, async (folder) => {
     const path = zipPath(folder);

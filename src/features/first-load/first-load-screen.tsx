@@ -62,7 +62,7 @@ export function FirstLoadScreen(): ReactNode {
             {APP_NAME}
           </Heading>
           <Text tone="muted" center style={styles.line}>
-            One download, then everything works offline. No account, no tracking.
+            {'One download, then it works offline.\nNo account, no tracking.'}
           </Text>
         </Column>
         <Card style={styles.card}>
@@ -71,7 +71,7 @@ export function FirstLoadScreen(): ReactNode {
           ) : isCancelled ? (
             <Cancelled />
           ) : (
-            <InstallProgress status={status} />
+            <InstallProgress status={status} waitingLabel="Looking for the game data…" />
           )}
         </Card>
         <Text variant="caption" tone="muted" center>

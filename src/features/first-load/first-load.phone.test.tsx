@@ -71,7 +71,7 @@ describe('a build with a content URL', () => {
     };
     await renderApp('/', { pack: null });
     expect(await screen.findByText('50%')).toBeOnTheScreen();
-    expect(screen.getByText(`Downloading ${version}`)).toBeOnTheScreen();
+    expect(screen.getByText(`Downloading version ${version}`)).toBeOnTheScreen();
     expect(screen.getByText(/^[\d.]+ MB of [\d.]+ MB$/)).toBeOnTheScreen();
 
     finish();

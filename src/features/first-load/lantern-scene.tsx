@@ -22,15 +22,27 @@ const TOES = [
   [136, 112, 4, 5.5],
 ] as const;
 
+function Paw({ color }: { color: string }): ReactNode {
+  return (
+    <G fill={color}>
+      <Path d="M120 113c7 0 9 6 13 10 5 6 1 13-6 11q-7-2-14 0c-7 2-11-5-6-11 4-4 6-10 13-10z" />
+      {TOES.map(([x, y, width, height]) => (
+        <Ellipse key={x} cx={x} cy={y} rx={width} ry={height} />
+      ))}
+    </G>
+  );
+}
+
 /** The app's lantern, which fills with light as the game data arrives. */
 export function LanternScene({ percent }: { percent: number }): ReactNode {
   const colors = useColors();
   const share = percent / 100;
+  const light = { x: 80, y: GLASS.top + GLASS.height * (1 - share), width: 80, height: GLASS.height };
   return (
     <Svg aria-hidden width={240} height={200} viewBox="0 0 240 200">
       <Defs>
-        <ClipPath id="glass">
-          <Path d={GLASS.path} />
+        <ClipPath id="light">
+          <Rect {...light} />
         </ClipPath>
       </Defs>
       {[94, 72].map((radius) => (
@@ -39,17 +51,13 @@ export function LanternScene({ percent }: { percent: number }): ReactNode {
       {STARS.map(([x, y, radius]) => (
         <Circle key={x} cx={x} cy={y} r={radius} fill={colors.muted} />
       ))}
-      <G clipPath="url(#glass)">
-        <Path d={GLASS.path} fill={colors.surface} />
-        <Rect x={80} y={GLASS.top + GLASS.height * (1 - share)} width={80} height={GLASS.height} fill={colors.accent} />
+      <Path d={GLASS.path} fill={colors.surface} />
+      <Paw color={colors.accentText} />
+      <G clipPath="url(#light)">
+        <Path d={GLASS.path} fill={colors.accent} />
+        <Paw color={colors.onAccent} />
       </G>
-      <G fill={colors.accentText}>
-        <Path d="M120 113c7 0 9 6 13 10 5 6 1 13-6 11q-7-2-14 0c-7 2-11-5-6-11 4-4 6-10 13-10z" />
-        {TOES.map(([x, y, width, height]) => (
-          <Ellipse key={x} cx={x} cy={y} rx={width} ry={height} />
-        ))}
-        <Path d="M110 56h20l22 14q3 4-2 4H90q-5 0-2-4zM96 154h48l6 9q1 3-2 3H92q-3 0-2-3z" />
-      </G>
+      <Path fill={colors.accentText} d="M110 56h20l22 14q3 4-2 4H90q-5 0-2-4zM96 154h48l6 9q1 3-2 3H92q-3 0-2-3z" />
       <G fill="none" stroke={colors.accentText}>
         <Circle cx={120} cy={46} r={10} strokeWidth={4} />
         <Path d={GLASS.path} strokeWidth={3} />

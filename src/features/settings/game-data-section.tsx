@@ -57,9 +57,10 @@ function Fact({ label, value }: { label: string; value: string }): ReactNode {
 function Offer({ manifest }: { manifest: Manifest }): ReactNode {
   const isSamePack = useOpenPack().manifest.packId === manifest.packId;
   const what = isSamePack ? `Version ${manifest.version}` : `A different pack, "${manifest.packId}",`;
+  const size = formatBytes(manifest.sizeBytes).replace(' ', '\u00a0');
   return (
     <Column>
-      <Notice kind="accent" icon={Sparkles} label={`${what} is available (${formatBytes(manifest.sizeBytes)}).`} />
+      <Notice kind="accent" icon={Sparkles} label={`${what} is available (${size}).`} />
       <Button
         label={isSamePack ? 'Install update' : 'Install that pack'}
         kind="primary"
@@ -77,7 +78,7 @@ function Outcome({ status }: { status: InstallStatus }): ReactNode {
     case 'starting':
     case 'working':
     case 'cancelling':
-      return <InstallProgress status={status} />;
+      return <InstallProgress status={status} waitingLabel="Checking…" />;
     case 'cancelled':
       return <Notice icon={CircleX} label="Cancelled. Your current game data is unchanged." />;
     case 'upToDate':

@@ -2,11 +2,11 @@ import { openAsBlob } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { BlobReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
-import type { Documents } from '@/schema/content-tables';
+import { ROW_TABLES, type Documents } from '@/schema/content-tables';
 import { BUNDLE_SCHEMA_VERSION, CONTENT_DATABASE_FILE, MANIFEST_FILE, manifestSchema } from '@/schema/manifest';
 import type { MapLayer } from '@/schema/map';
 import { openDatabase } from '../bundle/sqlite';
-import { ROW_TABLES, type PackContent } from '../content/compile-content';
+import type { PackContent } from '../content/compile-content';
 import { messageOf } from '../problems';
 
 /** What a compiled source and a finished bundle have in common. */

@@ -1,4 +1,4 @@
-import type { ContentTables, Documents } from '@/schema/content-tables';
+import type { ContentTables, Documents, ROW_TABLES } from '@/schema/content-tables';
 import type { PackSource } from '../source/read-source';
 import { compileAttacks, compileCatching, compileLearnsets } from './battle';
 import { compileCatalog } from './catalog';
@@ -7,19 +7,6 @@ import { IconSet, type BundleIcon } from './icon-set';
 import { compileDrops, compileItemFlows, compileMarkerSources } from './items';
 import { compileLayers, compileMarkers, type PlannedLayer } from './maps';
 import { compileEggs, compileTalentTrees } from './planners';
-
-/** The tables that come straight from the source. Indexes that are derived from them are not among these. */
-export const ROW_TABLES = [
-  'entries',
-  'links',
-  'skills',
-  'learnsets',
-  'creatureTraits',
-  'markers',
-  'drops',
-  'itemFlows',
-  'markerSources',
-] as const;
 
 /** Everything that a bundle will hold, short of the pixels. */
 export interface PackContent {
