@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
-import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import type { Pod } from '@/schema/battle';
 import { DEFAULT_RULES } from '@/schema/pack-rules';
@@ -19,11 +19,10 @@ const rules = DEFAULT_RULES.catch;
 const plain: Throw = { rate: 0.3, hpPercent: 50, playerLevel: 20, creatureLevel: 20, pod: 1, activity: 1 };
 const resultOf = (change: Partial<Throw>) => catchResult({ ...plain, ...change }, rules);
 
-const vectors = Papa.parse<Record<string, number>>(readFileSync('test/vectors/catch.csv', 'utf8'), {
-  header: true,
-  dynamicTyping: true,
-  skipEmptyLines: true,
-}).data;
+const vectors = parse<Record<string, number>>(readFileSync('test/vectors/catch.csv', 'utf8'), {
+  columns: true,
+  cast: true,
+});
 
 describe('the catch vectors', () => {
   it('are all read', () => expect(vectors).toHaveLength(60));

@@ -1,16 +1,18 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import Papa from 'papaparse';
+import { stringify } from 'csv-stringify/sync';
 
 /** An array becomes a `|` list; `undefined` an empty cell. */
 export type Row = Record<string, string | number | string[] | undefined>;
 
 type Contents = string | Promise<Buffer>;
 
+const toCell = (value: Row[string] = ''): string => (Array.isArray(value) ? value.join('|') : String(value));
+
 function toCsv(rows: Row[]): string {
   const fields = [...new Set(rows.flatMap((row) => Object.keys(row)))];
-  const data = rows.map((row) => fields.map((field) => [row[field] ?? ''].flat().join('|')));
-  return `${Papa.unparse({ fields, data }, { newline: '\n' })}\n`;
+  const data = rows.map((row) => fields.map((field) => toCell(row[field])));
+  return stringify([fields, ...data]);
 }
 
 /** The tables and files of a pack source, gathered in memory and then written together. */

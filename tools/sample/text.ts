@@ -1,15 +1,18 @@
+import { parse } from 'csv-parse/sync';
 import { kebabCase, deburr } from 'es-toolkit/string';
-import Papa from 'papaparse';
 
 /** Reads a table written inline: a row per line, `;` between cells, no header. Missing cells are empty. */
 export function sheet<const Column extends string>(columns: Column[], text: string): Record<Column, string>[] {
-  const { data } = Papa.parse<string[]>(text.trim(), { delimiter: ';', skipEmptyLines: 'greedy' });
+  const data = parse(text, {
+    delimiter: ';',
+    quote: false,
+    trim: true,
+    relax_column_count: true,
+    skip_empty_lines: true,
+  });
   return data.map(
     (cells) =>
-      Object.fromEntries(columns.map((column, index) => [column, cells[index]?.trim() ?? ''])) as Record<
-        Column,
-        string
-      >,
+      Object.fromEntries(columns.map((column, index) => [column, cells[index] ?? ''])) as Record<Column, string>,
   );
 }
 
