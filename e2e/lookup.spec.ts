@@ -88,7 +88,7 @@ test('player case: a form that overrides only HP moves the figures, and nothing 
 });
 
 test('the Dex filters and sorts, and keeps its place while a creature is open', async ({ app }) => {
-  await expect(app.getByText('97 creatures')).toBeVisible();
+  await expect(app.getByText('97 creatures')).toBeInViewport({ ratio: 1 });
   await app.getByRole('checkbox', { name: 'Flame' }).click();
   await expect(app.getByText(/^\d+ of 97 creatures$/)).toBeVisible();
   await expect

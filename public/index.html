@@ -57,6 +57,12 @@
         display: flex;
         flex-direction: column;
       }
+      [data-pressable]:active:not([aria-disabled]) {
+        opacity: 0.65;
+      }
+      h1:focus {
+        outline: none;
+      }
       [data-drawn]::before {
         content: attr(data-drawn);
       }

@@ -5,6 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { createStore, getDefaultStore } from 'jotai';
 import { contentCache } from '@/data/content/use-content';
 import { stagingFolder, tagOf, writeReceipt } from '@/data/install/install-folders';
+import '@/features/shell/configure-router';
 import { withInstallLock } from '@/platform/lock';
 import { PACKS_DIRECTORY, UNZIPPED_DIRECTORY } from '@/platform/pack-layout';
 import { phone } from './native/phone';

@@ -2,12 +2,16 @@ import { useVirtualizer, type Virtualizer } from '@tanstack/react-virtual';
 import { type RefObject, useDeferredValue, useState } from 'react';
 import { Dimensions } from 'react-native';
 import type { LongListHandle } from './long-list';
+import { useRamp } from './use-ramp';
 
 /** The header is measured as the first line, so row n is line n + 1. */
 export const HEADER_LINE = 0;
 
 /** Drawn beyond each edge of the view, in pixels. */
-const MARGIN = 240;
+const MARGIN = 160;
+const ROWS_A_FRAME = 6;
+/** Not 0: the virtualizer would take such a header to be above the view, and scroll past it once it is measured. */
+const HEADER_GUESS = 1;
 
 type Lines = Virtualizer<HTMLDivElement, HTMLDivElement>;
 
@@ -58,7 +62,7 @@ export function useRowWindow(scroller: RefObject<HTMLDivElement | null>, rows: n
   const lines = useVirtualizer({
     count: rows + 1,
     getScrollElement: () => scroller.current,
-    estimateSize: (line) => (line === HEADER_LINE ? 0 : rowHeight),
+    estimateSize: (line) => (line === HEADER_LINE ? HEADER_GUESS : rowHeight),
     initialRect: { width: 0, height: Dimensions.get('window').height - MARGIN },
     overscan: Math.ceil(MARGIN / rowHeight),
     observeElementRect: observeSize,
@@ -67,8 +71,9 @@ export function useRowWindow(scroller: RefObject<HTMLDivElement | null>, rows: n
   });
   const [handle] = useState(() => handleOf(lines));
   const wanted = lines.getVirtualIndexes();
-  const endRow = Math.min(useDeferredValue(wanted.at(-1) ?? 0, 0), rows);
-  const firstRow = Math.min(useDeferredValue(Math.max((wanted[0] ?? 0) - 1, 0)), endRow);
+  const wantedEnd = Math.min(useDeferredValue(wanted.at(-1) ?? 0), rows);
+  const firstRow = Math.min(useDeferredValue(Math.max((wanted[0] ?? 0) - 1, 0)), wantedEnd);
+  const endRow = firstRow + useRamp(wantedEnd - firstRow, ROWS_A_FRAME);
   return {
     firstRow,
     endRow,

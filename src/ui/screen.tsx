@@ -1,11 +1,12 @@
 import { router, useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Settings from 'lucide-react-native/icons/settings';
-import { createContext, type ReactNode, use, useCallback } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { createContext, type ReactNode, use, useCallback, useRef } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ViewInstance } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
 import { setPageTitle } from '@/platform/page-title';
+import { takeFocus } from '@/platform/screen-focus';
 import { APP_NAME } from './about';
 import { Badge } from './badge';
 import { IconButton } from './button';
@@ -31,9 +32,11 @@ function Header({ title, parent, actions, width = 'text' }: Omit<ScreenProps, 'c
   const { pack } = useCatalog();
   const hasBack = use(TabsPushed) || parent !== undefined;
   useFocusEffect(useCallback(() => setPageTitle(`${title} · ${APP_NAME}`), [title]));
+  const header = useRef<ViewInstance>(null);
+  useFocusEffect(useCallback(() => takeFocus(header.current), []));
   const goBack = (): void => (router.canGoBack() ? router.back() : router.replace(parent ?? '/'));
   return (
-    <View style={[styles.header, styles[width], hasBack && styles.headerWithBack]}>
+    <View ref={header} style={[styles.header, styles[width], hasBack && styles.headerWithBack]}>
       {hasBack && <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />}
       <View style={styles.titles}>
         <Heading level={1} variant={parent === undefined ? 'title' : 'heading'} style={styles.title}>

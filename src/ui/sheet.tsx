@@ -3,6 +3,7 @@ import { type ReactNode, useDeferredValue, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from './button';
+import { Gradually } from './gradually';
 import { Heading } from './text';
 import { radius, space } from './theme';
 import { ToastHost } from './toast';
@@ -27,14 +28,18 @@ export function Sheet({ title, onClose, tall = false, footer, children }: SheetP
   if (!useDeferredValue(true, false)) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.wideStage]}>
-        <View accessibilityViewIsModal style={[styles.panel, wide && styles.widePanel, tall && styles.tall]}>
+      <KeyboardAvoidingView
+        accessibilityViewIsModal
+        behavior="padding"
+        style={[styles.stage, wide && styles.wideStage]}
+      >
+        <View style={[styles.panel, wide && styles.widePanel, tall && styles.tall]}>
           <View style={styles.header}>
             <Heading style={styles.title}>{title}</Heading>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </View>
           {tall ? (
-            children
+            <Gradually>{children}</Gradually>
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
               <View style={styles.content}>{children}</View>

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { useRamp } from '@/platform/use-ramp';
 import { Button } from './button';
 import { formatNumber } from './format';
 
-/** Enough for most lists in one step, and few enough to draw without a stall. */
+/** Enough for most lists in one step. */
 const MORE = 30;
+const ROWS_A_FRAME = 7;
 
 interface ShortListProps<Item> {
   items: readonly Item[];
@@ -16,8 +18,9 @@ interface ShortListProps<Item> {
 export function ShortList<Item>({ items, limit = 6, children }: ShortListProps<Item>): ReactNode {
   const [count, setCount] = useState(limit);
   // A button in place of one row would save nothing.
-  const shown = items.length <= count + 1 ? items : items.slice(0, count);
-  const left = items.length - shown.length;
+  const wanted = items.length <= count + 1 ? items.length : count;
+  const shown = items.slice(0, useRamp(wanted, ROWS_A_FRAME));
+  const left = items.length - wanted;
   return (
     <>
       {shown.map(children)}

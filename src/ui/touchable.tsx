@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type GestureResponderEvent, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { claimLinkPress } from '@/platform/link-press';
+import { withPressFeedback } from '@/platform/press-feedback';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** Makes it a link: a real one on the web. `onPress` still runs first. */
@@ -27,12 +28,11 @@ export function Touchable({ href, follow, onPress, style, disabled, ...props }: 
       {...(href !== undefined && { href })}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled === true && styles.disabled]}
+      {...withPressFeedback([style, disabled === true && styles.disabled])}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 });

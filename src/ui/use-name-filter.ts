@@ -7,7 +7,7 @@ export function useNameFilter<Item>(
   typed: string,
   textOf: (item: Item) => string,
 ): readonly Item[] {
-  const typedWords = useMemo(() => foldWords(typed), [typed]);
+  const typedWords = useMemo(() => (typed === '' ? [] : foldWords(typed)), [typed]);
   const filtering = typedWords.length > 0;
   const words = useMemo(
     () => (filtering ? items.map((item) => foldWords(textOf(item))) : []),

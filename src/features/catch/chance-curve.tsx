@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, startTransition, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { chanceByHp, HP_PERCENT, type Throw } from '@/rules/catch';
@@ -32,8 +32,7 @@ export function ChanceCurve({ attempt, rules }: { attempt: Throw; rules: CatchRu
         role="img"
         aria-label={`Chance against HP, now ${describe(attempt.hpPercent)}`}
         style={{ height: HEIGHT }}
-        // A screen that is covered measures as 0 on the web.
-        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent: { layout } }) => startTransition(() => setWidth(layout.width))}
       >
         {width > 0 && (
           <Svg width="100%" height={HEIGHT}>

@@ -1,10 +1,11 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { entryPageQuery } from '@/data/content/entry-page';
 import { useCatalog, useElements } from '@/data/content/use-catalog';
 import { useContent } from '@/data/content/use-content';
 import type { Creature } from '@/schema/catalog';
 import { entryKey } from '@/schema/entry-key';
 import { EntryFields, RelatedEntries } from '@/ui/entry-facts';
+import { Gradually } from '@/ui/gradually';
 import { Column } from '@/ui/layout';
 import { NotFoundScreen } from '@/ui/not-found';
 import { useMirrorToRoute, useRouteParams } from '@/ui/route-params';
@@ -26,15 +27,17 @@ function Reference({ creature, elementIds }: { creature: Creature; elementIds: s
   if (!page) return null;
   return (
     <Column gap="xl">
-      {page.description !== null && <Text selectable>{page.description}</Text>}
-      <EvolutionLine creature={creature} />
-      <DefenceGrid elementIds={elementIds} />
-      <Traits creatureId={creature.id} />
-      <Skills creatureId={creature.id} />
-      <Regions creature={creature} />
-      <HatchesFrom creatureId={creature.id} />
-      <EntryFields fields={page.fields} />
-      <RelatedEntries related={page.related} />
+      <Gradually wait={3}>
+        {page.description !== null && <Text selectable>{page.description}</Text>}
+        <EvolutionLine creature={creature} />
+        <DefenceGrid elementIds={elementIds} />
+        <Traits creatureId={creature.id} />
+        <Skills creatureId={creature.id} />
+        <Regions creature={creature} />
+        <HatchesFrom creatureId={creature.id} />
+        <EntryFields fields={page.fields} />
+        <RelatedEntries related={page.related} />
+      </Gradually>
     </Column>
   );
 }
@@ -46,17 +49,17 @@ function CreaturePage({ creature }: { creature: Creature }): ReactNode {
   const { elements, stats } = form ?? creature;
   const { accent } = useColors();
   const color = useElements(elements)[0]?.color ?? accent;
-  // The part below the fold is drawn after the answer has been painted.
-  const painted = useDeferredValue(true, false);
   return (
     <ScrollScreen title={creature.name} parent="/" width={useWideWindow() ? 'wide' : 'text'}>
       <TwoColumns>
         <Column>
-          <Portrait creature={creature} form={form} color={color} onChooseForm={setFormId} />
-          <StatPanel creature={creature} base={stats} color={color} />
-          <CreatureActions id={creature.id} formId={form?.id} />
+          <Gradually>
+            <Portrait creature={creature} form={form} color={color} onChooseForm={setFormId} />
+            <StatPanel creature={creature} base={stats} color={color} />
+            <CreatureActions id={creature.id} formId={form?.id} />
+          </Gradually>
         </Column>
-        {painted && <Reference creature={creature} elementIds={elements} />}
+        <Reference creature={creature} elementIds={elements} />
       </TwoColumns>
     </ScrollScreen>
   );

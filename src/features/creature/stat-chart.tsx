@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
@@ -20,9 +20,9 @@ interface BarsProps {
   color: string;
 }
 
-const Bars = memo(function Bars({ stats, max, color }: BarsProps): ReactNode {
+function Bars({ stats, max, color }: BarsProps): ReactNode {
   return <ColumnChart columns={STAT_KEYS.map((key) => ({ value: stats[key], color }))} max={max} height={HEIGHT} />;
-});
+}
 
 /** The six stats as bars and as numbers. `ceiling` is drawn faintly behind them. */
 export function StatChart({ stats, ceiling, max, color }: BarsProps & { ceiling?: Stats }): ReactNode {

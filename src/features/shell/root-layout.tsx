@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
@@ -14,9 +14,6 @@ import { Failure, ScreenBoundary } from './failure';
 import { ChosenTheme, SavingMarker } from './personal-effects';
 import { TabBar } from './tab-bar';
 import { useLaunch } from './use-launch';
-
-// A new screen is rendered in slices, and the old one answers touches until it is ready.
-router.setTransitionMode('always');
 
 /** `firstLoad` stands in for every route until a pack is installed; the route, and a link in it, wait beneath. */
 export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
@@ -34,8 +31,8 @@ export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
   return (
     <View style={[styles.app, wide && styles.wideApp]}>
       <StatusBar style={colors.text === themes.dark.colors.text ? 'light' : 'dark'} />
-      {/* The rail comes first for the keyboard, as it does for the eye. */}
-      {usable && wide && <TabBar rail />}
+      {/* First for the keyboard, also where it is drawn last: a list may hold thousands of links. */}
+      {usable && <TabBar rail={wide} />}
       <View role="main" style={styles.main}>
         <Stack
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
@@ -49,7 +46,6 @@ export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
         )}
         <ToastHost />
       </View>
-      {usable && !wide && <TabBar rail={false} />}
       {opened && <ChosenTheme />}
       {opened && <SavingMarker />}
       {usable && <PatResets key={packId} />}
@@ -61,6 +57,7 @@ export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
 const styles = StyleSheet.create(({ colors }, runtime) => ({
   app: {
     flex: 1,
+    flexDirection: 'column-reverse',
     paddingLeft: runtime.insets.left,
     paddingRight: runtime.insets.right,
     backgroundColor: colors.background,
