@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { SLICE_MILLISECONDS, type Work } from '@/rules/work';
 
 /** Five seconds of work. An ordinary search takes a few slices; a big team in a big pack may never end. */
@@ -11,12 +11,13 @@ export function useWork<Result>(start: () => Work<Result>): Outcome<Result> {
   const [ended, setEnded] = useState<{ start: typeof start; outcome: Outcome<Result> }>();
   useEffect(() => {
     const work = start();
+    const end = (outcome: Outcome<Result>): void => startTransition(() => setEnded({ start, outcome }));
     const runSlice = (slicesLeft: number): void => {
       const sliceEnd = performance.now() + SLICE_MILLISECONDS;
       let step = work.next();
       while (!step.done && performance.now() < sliceEnd) step = work.next();
-      if (step.done) setEnded({ start, outcome: { status: 'done', result: step.value } });
-      else if (slicesLeft === 1) setEnded({ start, outcome: { status: 'too-long' } });
+      if (step.done) end({ status: 'done', result: step.value });
+      else if (slicesLeft === 1) end({ status: 'too-long' });
       else timer = setTimeout(runSlice, 0, slicesLeft - 1);
     };
     let timer = setTimeout(runSlice, 0, MAX_SLICES);
