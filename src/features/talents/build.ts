@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useRecords } from '@/data/personal/use-records';
 import { nodesOf, type TalentTotals, totalsOf, withPrerequisites } from '@/rules/talents';
 import { unlockedTalentRecords } from '@/schema/personal/planners';
@@ -18,13 +17,12 @@ export interface Build {
 
 export function useBuild(tree: TalentTree, nodeIds: readonly string[] | undefined): Build {
   const unlocked = useRecords(unlockedTalentRecords);
-  return useMemo(() => {
-    const planned = withPrerequisites(tree, nodeIds ?? []);
-    const nodes = nodesOf(tree, planned);
-    const taken = new Set(nodes.map(({ id }) => id));
-    const missingIds = [...planned].filter((id) => !taken.has(id));
-    return { tree, taken, unlocked: new Set(unlocked.keys()), totals: totalsOf(nodes), missingIds };
-  }, [tree, nodeIds, unlocked]);
+
+  const planned = withPrerequisites(tree, nodeIds ?? []);
+  const nodes = nodesOf(tree, planned);
+  const taken = new Set(nodes.map(({ id }) => id));
+  const missingIds = [...planned].filter((id) => !taken.has(id));
+  return { tree, taken, unlocked: new Set(unlocked.keys()), totals: totalsOf(nodes), missingIds };
 }
 
 /** "2 points · 4 Iron Ore · Title: Ranger". */

@@ -1,43 +1,34 @@
 import { memo, type ReactNode } from 'react';
-import Animated from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import type { NodeState } from '@/rules/talents';
 import type { Point } from '@/schema/map-index';
-import { useColors } from '@/ui/use-colors';
 
-/** Room for the stroke. */
-const PADDING = 6;
+const THICKNESS: Record<NodeState, number> = { taken: 6, available: 3, locked: 1.5 };
 
-const STROKES = {
-  taken: { tone: 'accent', width: 6, dashes: undefined },
-  available: { tone: 'outline', width: 3, dashes: undefined },
-  locked: { tone: 'outline', width: 2, dashes: '2 7' },
-} as const;
-
-/** One small drawing for each edge: Android backs an SVG with a bitmap, and one for a whole tree can be too large. */
-export const GraphEdge = memo(function GraphEdge({
-  from,
-  to,
-  state,
-}: {
+interface GraphEdgeProps {
   from: Point;
   to: Point;
   state: NodeState;
-}): ReactNode {
-  const { tone, width, dashes } = STROKES[state];
-  const left = Math.min(from.x, to.x) - PADDING;
-  const top = Math.min(from.y, to.y) - PADDING;
-  return (
-    <Animated.View aria-hidden style={{ position: 'absolute', left, top, pointerEvents: 'none' }}>
-      <Svg width={Math.abs(to.x - from.x) + 2 * PADDING} height={Math.abs(to.y - from.y) + 2 * PADDING}>
-        <Path
-          d={`M${from.x - left} ${from.y - top}L${to.x - left} ${to.y - top}`}
-          stroke={useColors()[tone]}
-          strokeWidth={width}
-          strokeDasharray={dashes}
-          strokeLinecap="round"
-        />
-      </Svg>
-    </Animated.View>
-  );
+}
+
+/** A turned bar, which costs far less than a drawing: Android backs each SVG with a bitmap. */
+export const GraphEdge = memo(function GraphEdge({ from, to, state }: GraphEdgeProps): ReactNode {
+  const width = Math.hypot(to.x - from.x, to.y - from.y);
+  const height = THICKNESS[state];
+  const place = {
+    width,
+    height,
+    left: (from.x + to.x - width) / 2,
+    top: (from.y + to.y - height) / 2,
+    transform: [{ rotate: `${Math.atan2(to.y - from.y, to.x - from.x)}rad` }],
+  };
+  return <View style={[styles.edge, styles[state], place]} />;
 });
+
+const styles = StyleSheet.create(({ colors }) => ({
+  edge: { position: 'absolute', pointerEvents: 'none' },
+  taken: { backgroundColor: colors.accent },
+  available: { backgroundColor: colors.text },
+  locked: { backgroundColor: colors.outline },
+}));

@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import type { NodeState } from '@/rules/talents';
 import { EntryIcon } from '@/ui/entry-link';
@@ -26,48 +25,40 @@ export const GraphNode = memo(function GraphNode(props: GraphNodeProps): ReactNo
   const { placed, cell, state, unlocked, chosen, onEvent } = props;
   const { node, x, y } = placed;
   return (
-    <Animated.View style={{ position: 'absolute', left: x - cell.width / 2, top: y - DISC_MIDDLE, width: cell.width }}>
-      <Touchable
-        role="checkbox"
-        aria-checked={state === 'taken'}
-        aria-label={[node.name, state === 'locked' && 'locked', unlocked && 'unlocked in game']
-          .filter(Boolean)
-          .join(', ')}
-        onPress={() => onEvent('press', placed)}
-        onLongPress={() => onEvent('hold', placed)}
-        onFocus={() => onEvent('focus', placed)}
-        style={styles.node}
-      >
-        <View style={[styles.disc, styles[state]]}>
-          <View style={state === 'locked' && styles.faded}>
-            <EntryIcon entry={node} size={36} />
-          </View>
-          <View style={styles.stateCorner}>
-            <StateMark mark={state} />
-          </View>
-          {unlocked && (
-            <View style={styles.unlockedCorner}>
-              <StateMark mark="unlocked" />
-            </View>
-          )}
+    <Touchable
+      role="checkbox"
+      aria-checked={state === 'taken'}
+      aria-label={[node.name, state === 'locked' && 'locked', unlocked && 'unlocked in game']
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onEvent('press', placed)}
+      onLongPress={() => onEvent('hold', placed)}
+      onFocus={() => onEvent('focus', placed)}
+      style={[styles.node, { left: x - cell.width / 2, top: y - DISC_MIDDLE, width: cell.width }]}
+    >
+      <View style={[styles.disc, styles[state]]}>
+        <View style={state === 'locked' && styles.faded}>
+          <EntryIcon entry={node} size={36} />
         </View>
-        <View style={[styles.plate, chosen && styles.chosenPlate]}>
-          <Text
-            variant="label"
-            tone={chosen ? 'onInverse' : state === 'locked' ? 'muted' : 'text'}
-            center
-            numberOfLines={2}
-          >
-            {node.name}
-          </Text>
-        </View>
-      </Touchable>
-    </Animated.View>
+        <StateMark mark={state} style={styles.stateCorner} />
+        {unlocked && <StateMark mark="unlocked" style={styles.unlockedCorner} />}
+      </View>
+      <View style={[styles.plate, chosen && styles.chosenPlate]}>
+        <Text
+          variant="label"
+          tone={chosen ? 'onInverse' : state === 'locked' ? 'muted' : 'text'}
+          center
+          numberOfLines={2}
+        >
+          {node.name}
+        </Text>
+      </View>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create(({ colors }) => ({
-  node: { alignItems: 'center', gap: 2, paddingTop: DISC_MIDDLE - DISC / 2, _web: { userSelect: 'none' } },
+  node: { position: 'absolute', alignItems: 'center', gap: 2, paddingTop: DISC_MIDDLE - DISC / 2 },
   disc: { width: DISC, height: DISC, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   taken: { borderWidth: 4, borderColor: colors.accent, backgroundColor: colors.accentSoft },
   available: { borderWidth: 2, borderColor: colors.text, backgroundColor: colors.surface },

@@ -1,4 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -24,8 +26,8 @@ function NodeButtons({ build, node, actions }: NodeProps): ReactNode {
   const state = stateOf(node, build.taken);
   return (
     <Row wrap>
-      {state === 'taken' && <Button label="Remove" onPress={() => actions.drop(node)} />}
-      {state === 'available' && <Button label="Take" onPress={() => actions.take(node)} />}
+      {state === 'taken' && <Chip icon={Minus} label="Remove" onPress={() => actions.drop(node)} />}
+      {state === 'available' && <Chip icon={Plus} label="Take" onPress={() => actions.take(node)} />}
       {state === 'locked' ? (
         <Button
           label={`Take the whole path (${pathTo(build.tree, build.taken, node.id).length} talents)`}
@@ -50,8 +52,8 @@ export function NodeDetails({ build, node, actions }: Partial<NodeProps> & { bui
   if (!node) {
     return (
       <Column gap="sm">
-        <Text tone="muted">
-          {actions ? 'Tap a talent to take or remove it, and hold it to only read it.' : 'Tap a talent to read it.'}
+        <Text variant="caption" tone="muted">
+          {actions ? 'Tap a talent to take or remove it. Hold it to read it.' : 'Tap a talent to read it.'}
         </Text>
         <Legend />
       </Column>

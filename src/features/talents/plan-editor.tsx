@@ -49,29 +49,31 @@ function TreeEditor({ tree, book: { plan, edit, takeOut }, treeChips, onShowPlan
   const build = useBuild(tree, plan?.nodeIds);
   const actions = useNodeActions(build, edit);
   const [listing, setListing] = useState(false);
+  const planChips = (
+    <>
+      <Chip
+        label={plan?.name ?? 'Plans'}
+        aria-label={plan && `Plans: ${plan.name}`}
+        icon={ChevronDown}
+        onPress={onShowPlans}
+      />
+      <Chip
+        label={plan?.inNeeds ? 'Show needs' : 'Add to needs'}
+        icon={Backpack}
+        disabled={build.taken.size === 0}
+        onPress={() => edit(() => ({ inNeeds: true }))}
+        href="/needs"
+      />
+    </>
+  );
   return (
     <>
       <Row style={styles.toolbar}>
         <Fill style={styles.trees}>{treeChips}</Fill>
         <IconButton label="Show as a list" icon={List} onPress={() => setListing(true)} />
       </Row>
-      <TalentBoard key={tree.id} build={build} actions={actions}>
+      <TalentBoard build={build} actions={actions} bar={planChips}>
         {build.missingIds.length > 0 && <MissingNodes ids={build.missingIds} takeOut={takeOut} />}
-        <Row wrap spread>
-          <Button
-            label={plan?.name ?? 'Plans'}
-            aria-label={plan && `Plans: ${plan.name}`}
-            icon={ChevronDown}
-            onPress={onShowPlans}
-          />
-          <Button
-            label={plan?.inNeeds ? 'Show needs' : 'Add to needs'}
-            icon={Backpack}
-            disabled={build.taken.size === 0}
-            onPress={() => edit(() => ({ inNeeds: true }))}
-            href="/needs"
-          />
-        </Row>
       </TalentBoard>
       {listing && <TalentList build={build} actions={actions} onClose={() => setListing(false)} />}
     </>
@@ -120,7 +122,11 @@ export function PlanEditor({ trees }: { trees: TalentTree[] }): ReactNode {
         </>
       )}
       {!tree && !plan && (
-        <EmptyState icon={Network} title="No talents" message="The installed game data has no talent trees." />
+        <EmptyState
+          icon={Network}
+          title="No talents in this game data"
+          message="Trees to plan appear here once the game data has them."
+        />
       )}
       {showingPlans && <PlansSheet trees={trees} book={book} onClose={() => setShowingPlans(false)} />}
     </Screen>

@@ -1,28 +1,38 @@
 import Crown from 'lucide-react-native/icons/crown';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import type { Cost, TalentTotals } from '@/rules/talents';
 import { entryKey } from '@/schema/entry-key';
 import { Badge } from '@/ui/badge';
 import { Chip, ChipGroup, ChipStrip } from '@/ui/chip';
 import { EntryChip } from '@/ui/entry-link';
 import { formatCount, formatNumber } from '@/ui/format';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { entryPageHref } from '@/ui/routes';
 import { Text } from '@/ui/text';
 import { TOUCH_TARGET } from '@/ui/theme';
+import { useStaged } from '@/ui/use-staged';
 import { useWideWindow } from '@/ui/use-wide-window';
-import type { Build } from './build';
 
 /** More than this do not fit on a phone's line. */
 const FEW_MATERIALS = 2;
 
-export function PlanTotals({ build: { totals } }: { build: Build }): ReactNode {
+const CHIPS_AT_A_TIME = 6;
+
+function MaterialChips({ materials }: { materials: Cost[] }): ReactNode {
+  return useStaged(materials, CHIPS_AT_A_TIME).map(({ item, quantity }) => (
+    <EntryChip key={item.key} entry={item} label={`${formatNumber(quantity)} × ${item.name}`} />
+  ));
+}
+
+export function PlanTotals({ totals }: { totals: TalentTotals }): ReactNode {
   const { points, title, materials } = totals;
   const wide = useWideWindow();
   const [expanded, setExpanded] = useState(false);
   const Materials = wide || expanded ? ChipGroup : ChipStrip;
   return (
-    <Column testID="plan totals" style={styles.totals}>
+    <View testID="plan totals">
       <Row wrap spread style={styles.line}>
         <Text variant="title" tone="accentText">
           {formatCount(points, 'point')}
@@ -46,13 +56,11 @@ export function PlanTotals({ build: { totals } }: { build: Build }): ReactNode {
               onPress={() => setExpanded(!expanded)}
             />
           )}
-          {materials.map(({ item, quantity }) => (
-            <EntryChip key={item.key} entry={item} label={`${formatNumber(quantity)} × ${item.name}`} />
-          ))}
+          <MaterialChips materials={materials} />
         </Materials>
       )}
-    </Column>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ totals: { gap: 0 }, line: { minHeight: TOUCH_TARGET } });
+const styles = StyleSheet.create({ line: { minHeight: TOUCH_TARGET } });

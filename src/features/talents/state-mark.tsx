@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
@@ -20,9 +20,9 @@ export const MARKS = {
 type Mark = keyof typeof MARKS;
 
 /** Tells a node's state by shape as well as colour. Decoration only. */
-export function StateMark({ mark }: { mark: Mark }): ReactNode {
+export function StateMark({ mark, style }: { mark: Mark } & Pick<ViewProps, 'style'>): ReactNode {
   return (
-    <View style={[styles.mark, styles[mark]]}>
+    <View style={[styles.mark, styles[mark], style]}>
       <Icon glyph={MARKS[mark].glyph} size={14} tone={MARKS[mark].tone} />
     </View>
   );
@@ -35,7 +35,7 @@ export function Legend(): ReactNode {
         <Row key={mark} gap="xs" style={styles.entry}>
           <StateMark mark={mark} />
           <Text variant="caption" style={styles.entry}>
-            {MARKS[mark].label}
+            {mark === 'unlocked' ? 'In game' : MARKS[mark].label}
           </Text>
         </Row>
       ))}

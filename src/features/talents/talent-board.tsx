@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { stateOf } from '@/rules/talents';
@@ -16,15 +16,20 @@ interface TalentBoardProps {
   build: Build;
   /** Without them the board is read-only. */
   actions?: NodeActions;
+  /** Beside the zoom buttons. */
+  bar: ReactNode;
   /** Below the totals. */
   children?: ReactNode;
 }
 
-/** The graph, the chosen node and the totals. Give it the tree's id as its key. */
-export function TalentBoard({ build, actions, children }: TalentBoardProps): ReactNode {
+/** The graph, the chosen node and the totals.  */
+export function TalentBoard({ build, actions, bar, children }: TalentBoardProps): ReactNode {
   const wide = useWideWindow();
   const [chosenId, setChosenId] = useState(useRouteParams<'node'>().node);
-  const chosen = build.tree.nodes.find(({ id }) => id === chosenId);
+  // A press acts on the plan as it is, while the drawing follows in the background.
+  const shown = useDeferredValue(build);
+  const shownId = useDeferredValue(chosenId);
+  const chosen = shown.tree.nodes.find(({ id }) => id === shownId);
 
   const press = (node: TalentNode): void => {
     setChosenId(node.id);
@@ -32,14 +37,18 @@ export function TalentBoard({ build, actions, children }: TalentBoardProps): Rea
     if (state === 'taken') actions?.drop(node);
     if (state === 'available') actions?.take(node);
   };
-  const graph = <TalentGraph build={build} chosen={chosen} onPress={press} onHold={({ id }) => setChosenId(id)} />;
+  const graph = (
+    <TalentGraph build={shown} chosen={chosen} onPress={press} onHold={({ id }) => setChosenId(id)}>
+      {bar}
+    </TalentGraph>
+  );
   const panel = (
     <>
       <View style={styles.details}>
-        <NodeDetails build={build} node={chosen} actions={actions} />
+        <NodeDetails build={shown} node={chosen} actions={actions} />
       </View>
       <View style={styles.totals}>
-        <PlanTotals build={build} />
+        <PlanTotals totals={shown.totals} />
         {children}
       </View>
     </>
@@ -69,7 +78,7 @@ const panel = { paddingHorizontal: space.lg, paddingVertical: space.sm, borderTo
 const styles = StyleSheet.create(({ colors }) => ({
   stacked: { flexGrow: 1 },
   sideBySide: { flex: 1, flexDirection: 'row' },
-  side: { flexGrow: 0, width: 380, backgroundColor: colors.surface },
+  side: { flexGrow: 0, width: 380, borderLeftWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   details: { ...panel, borderColor: colors.border, backgroundColor: colors.surface },
   totals: { ...panel, gap: space.xs, borderColor: colors.border, backgroundColor: colors.surface },
 }));

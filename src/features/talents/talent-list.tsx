@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { sortBy } from 'es-toolkit/array';
 import SearchX from 'lucide-react-native/icons/search-x';
 import StarOff from 'lucide-react-native/icons/star-off';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { LongList } from '@/platform/long-list';
 import { stateOf } from '@/rules/talents';
 import type { TalentNode } from '@/schema/planners';
 import { IconButton } from '@/ui/button';
@@ -16,6 +15,7 @@ import { SearchField } from '@/ui/text-field';
 import { space } from '@/ui/theme';
 import { useNameFilter } from '@/ui/use-name-filter';
 import { type Build, describeCost, describeLock } from './build';
+import { inReadingOrder } from './graph-layout';
 import { MARKS, StateMark } from './state-mark';
 import type { NodeActions } from './use-node-actions';
 
@@ -30,7 +30,7 @@ const textOf = ({ name, description }: TalentNode): string => `${name} ${descrip
 /** The tree as text, to search it and to mark many nodes as unlocked. */
 export function TalentList({ build, actions, onClose }: TalentListProps): ReactNode {
   const [typed, setTyped] = useState('');
-  const nodes = useMemo(() => sortBy(build.tree.nodes, ['y', 'x']), [build.tree]);
+  const nodes = useDeferredValue(useNameFilter(inReadingOrder(build.tree), typed, textOf));
   const row = (node: TalentNode): ReactNode => {
     const state = stateOf(node, build.taken);
     const unlocked = build.unlocked.has(node.id);
@@ -62,18 +62,17 @@ export function TalentList({ build, actions, onClose }: TalentListProps): ReactN
       <View style={styles.inset}>
         <SearchField label="Find a talent or an effect" value={typed} onChangeText={setTyped} />
       </View>
-      <FlashList
-        data={useNameFilter(nodes, typed, textOf)}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <>{row(item)}</>}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
+      <LongList
+        items={nodes}
+        keyOf={({ id }) => id}
+        renderItem={row}
+        rowHeight={80}
+        header={
           <Text variant="caption" tone="muted" style={styles.inset}>
             A locked talent is taken with its whole path. Star those that you have already unlocked in the game.
           </Text>
         }
-        ListEmptyComponent={<EmptyState icon={SearchX} title="No results" message="Try the start of another word." />}
+        empty={<EmptyState icon={SearchX} title="No results" message="Try the start of another word." />}
       />
     </Sheet>
   );

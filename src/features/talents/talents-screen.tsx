@@ -16,9 +16,9 @@ import { useCreatePlan } from './use-plan-book';
 function SharedBoard({ tree, nodeIds }: { tree: TalentTree; nodeIds: string[] }): ReactNode {
   const build = useBuild(tree, nodeIds);
   const missing = build.missingIds.length;
+  const about = <Text variant="label" tone="muted">{`${tree.name} · ${formatCount(build.taken.size, 'talent')}`}</Text>;
   return (
-    <TalentBoard key={tree.id} build={build}>
-      <Text variant="caption" tone="muted">{`${tree.name} · ${formatCount(build.taken.size, 'talent')}`}</Text>
+    <TalentBoard build={build} bar={about}>
       {missing > 0 && <Badge icon={CircleOff} label={`Not in your game data: ${formatCount(missing, 'talent')}`} />}
     </TalentBoard>
   );
