@@ -2,126 +2,109 @@ import { memo, type ReactNode } from 'react';
 import { ScrollView, Text as NativeText, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
+import { gridProps } from '@/platform/grid-keys';
 import { textScale, textSize } from '@/platform/text-size';
-import { effectivenessOf, multiplierAgainst } from '@/rules/matchups';
 import type { Element, MatchupChart } from '@/schema/catalog';
 import { ElementMark } from '@/ui/element';
 import { Card } from '@/ui/layout';
-import { DISPLAY_FONT, radius, space, TOUCH_TARGET } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
-import { cellText, type Matchup, nameCell, type Side } from './explain-matchup';
+import { DISPLAY_FONT, radius, space } from '@/ui/theme';
+import { useStaged } from '@/ui/use-staged';
+import { useWideWindow } from '@/ui/use-wide-window';
+import { ChartCell, COLUMN, ROW_HEIGHT } from './chart-cell';
+import type { Cell, Side } from './explain-matchup';
 
-export interface Cell {
-  row: Element;
-  column: Element;
-}
+const CELLS_AT_A_TIME = 27;
 
-/** Nine of these and the names fit across 320 dp. A larger chart scrolls sideways beneath its names. */
-const MIN_CELL_WIDTH = 25;
-const NAMES_WIDTH = 54;
-
-export function matchupAt({ row, column }: Cell, side: Side, chart: MatchupChart): Matchup {
-  const [attacker, defender] = side === 'attacking' ? [row, column] : [column, row];
-  const multiplier = multiplierAgainst(chart, attacker.id, [defender.id]);
-  return { attacker: attacker.name, defender: defender.name, multiplier };
-}
-
-interface GridProps {
+interface ChartGridProps {
   chart: MatchupChart;
   side: Side;
+  selected: Cell | null;
   onSelect: (cell: Cell) => void;
 }
 
-const GridCell = memo(function GridCell(props: GridProps & Cell & { selected: boolean }): ReactNode {
-  const { chart, side, onSelect, row, column, selected } = props;
-  const { superEffective } = useCatalog().pack.rules;
-  const matchup = matchupAt({ row, column }, side, chart);
-  const effectiveness = effectivenessOf(matchup.multiplier, superEffective);
-  // Green is good news for the row's element, whichever side it is on.
-  const good = matchup.multiplier > 1 === (side === 'attacking');
-  const solid = effectiveness === 'super' || effectiveness === 'immune';
-  const look =
-    effectiveness === 'neutral' ? 'neutral' : (`${good ? 'good' : 'bad'}${solid ? 'Solid' : 'Soft'}` as const);
+const RowName = memo(function RowName({ element, lit }: { element: Element; lit: boolean }): ReactNode {
   return (
-    <Touchable
-      aria-label={nameCell(matchup, side)}
-      aria-current={selected}
-      onPress={() => onSelect({ row, column })}
-      style={[styles.cell, styles[look], selected && styles.selected]}
-    >
-      <NativeText
-        numberOfLines={1}
-        style={[styles.figure, solid && styles.onSolid, look === 'neutral' && styles.quiet]}
-      >
-        {cellText(matchup.multiplier)}
+    <View style={[styles.name, lit && styles.lit]}>
+      <ElementMark element={element} />
+      <NativeText numberOfLines={1} style={styles.nameText}>
+        {element.name}
       </NativeText>
-    </Touchable>
+    </View>
   );
 });
 
-export const ChartGrid = memo(function ChartGrid({
-  selected,
-  ...props
-}: GridProps & { selected: Cell | null }): ReactNode {
-  const { elements } = useCatalog();
+const ColumnName = memo(function ColumnName({ element, lit }: { element: Element; lit: boolean }): ReactNode {
   return (
-    <Card flush style={styles.grid}>
-      <View aria-hidden style={styles.names}>
-        {elements.map((element) => (
-          <View key={element.id} style={styles.name}>
-            <ElementMark element={element} />
-            <NativeText numberOfLines={1} style={styles.nameText}>
-              {element.name}
-            </NativeText>
-          </View>
+    <View style={[styles.header, lit && styles.lit]}>
+      <NativeText numberOfLines={1} style={[styles.nameText, styles.upright]}>
+        {element.name}
+      </NativeText>
+      <ElementMark element={element} />
+    </View>
+  );
+});
+
+export function ChartGrid({ chart, side, selected, onSelect }: ChartGridProps): ReactNode {
+  const { elements } = useCatalog();
+  const wide = useWideWindow();
+  const rows = useStaged(elements, Math.ceil(CELLS_AT_A_TIME / elements.length));
+  const tabStop = selected ?? { row: elements[0], column: elements[0] };
+  return (
+    <Card flush style={[styles.grid, !wide && styles.edgeToEdge]}>
+      <View aria-hidden style={[styles.names, { height: headerHeight + elements.length * ROW_HEIGHT }]}>
+        {rows.map((element) => (
+          <RowName key={element.id} element={element} lit={element === selected?.row} />
         ))}
       </View>
       <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.scrolled}>
-        <View style={styles.scrolled} testID="element-chart">
+        <View
+          role="group"
+          aria-label="Matchups"
+          testID="element-chart"
+          style={styles.scrolled}
+          {...gridProps(elements.length)}
+        >
           <View aria-hidden style={styles.row}>
             {elements.map((element) => (
-              <View key={element.id} style={styles.header}>
-                <NativeText numberOfLines={1} style={[styles.nameText, styles.upright]}>
-                  {element.name}
-                </NativeText>
-                <ElementMark element={element} />
-              </View>
+              <ColumnName key={element.id} element={element} lit={element === selected?.column} />
             ))}
           </View>
-          {elements.map((row) => (
+          {rows.map((row) => (
             <View key={row.id} style={styles.row}>
-              {elements.map((column) => (
-                <GridCell
-                  key={column.id}
-                  {...props}
-                  row={row}
-                  column={column}
-                  selected={selected?.row === row && selected.column === column}
-                />
-              ))}
+              {elements.map((column) => {
+                const current = tabStop.row === row && tabStop.column === column;
+                return (
+                  <ChartCell
+                    key={column.id}
+                    {...{ chart, side, row, column, onSelect }}
+                    selected={current && selected !== null}
+                    tabStop={current}
+                  />
+                );
+              })}
             </View>
           ))}
         </View>
       </ScrollView>
     </Card>
   );
-});
+}
 
 const scale = Math.max(1, textScale());
-const namesWidth = NAMES_WIDTH * scale;
+const namesWidth = 52 * scale;
 const nameHeight = 14 * scale;
 const headerHeight = namesWidth + 30;
-const rowHeight = TOUCH_TARGET + 14 * (scale - 1);
-const column = { flexGrow: 1, width: MIN_CELL_WIDTH * scale, alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create(({ colors }) => ({
   grid: { flexDirection: 'row', paddingRight: space.xs },
+  edgeToEdge: { marginHorizontal: -space.md },
   names: { width: namesWidth, paddingTop: headerHeight },
-  name: { height: rowHeight, alignItems: 'center', justifyContent: 'center' },
+  name: { height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  lit: { borderRadius: radius.sm, backgroundColor: colors.accentSoft },
   nameText: { maxWidth: '100%', fontFamily: DISPLAY_FONT, fontSize: textSize(11), color: colors.text },
   scrolled: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  header: { ...column, height: headerHeight, justifyContent: 'flex-end', paddingBottom: space.xs },
+  header: { ...COLUMN, height: headerHeight, justifyContent: 'flex-end', paddingBottom: space.xs },
   upright: {
     position: 'absolute',
     top: (namesWidth - nameHeight) / 2,
@@ -130,14 +113,4 @@ const styles = StyleSheet.create(({ colors }) => ({
     height: nameHeight,
     transform: [{ rotate: '-90deg' }],
   },
-  cell: { ...column, height: rowHeight, borderWidth: 1, borderColor: colors.surface, borderRadius: radius.sm },
-  neutral: {},
-  goodSolid: { backgroundColor: colors.good },
-  badSolid: { backgroundColor: colors.danger },
-  goodSoft: { backgroundColor: colors.goodSoft },
-  badSoft: { backgroundColor: colors.dangerSoft },
-  selected: { borderWidth: 2, borderColor: colors.text },
-  figure: { fontFamily: DISPLAY_FONT, fontSize: textSize(14), color: colors.text },
-  onSolid: { color: colors.surface },
-  quiet: { color: colors.muted, fontSize: textSize(11) },
 }));

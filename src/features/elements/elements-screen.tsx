@@ -1,18 +1,20 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import { type ReactNode, useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
 import { useCatalog } from '@/data/content/use-catalog';
 import type { MatchupChart } from '@/schema/catalog';
+import { IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Column } from '@/ui/layout';
+import { Column, Fill, Row } from '@/ui/layout';
 import { useRouteParams } from '@/ui/route-params';
 import { ScrollScreen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { TwoColumns } from '@/ui/two-columns';
-import { type Cell, ChartGrid, matchupAt } from './chart-grid';
+import { ChartGrid } from './chart-grid';
 import { DefenderLookup } from './defender-lookup';
-import { explainMultiplier, type Side, stateMatchup } from './explain-matchup';
+import { type Cell, explainMultiplier, matchupAt, type Side, stateMatchup } from './explain-matchup';
 
 const FRAME = { title: 'Element Chart', parent: '/tools', width: 'wide' } as const;
 
@@ -21,13 +23,35 @@ const SIDES = [
   { value: 'defending', label: 'Defending' },
 ] as const;
 
+const STEPS = [
+  { by: -1, label: 'Previous column', icon: ChevronLeft },
+  { by: 1, label: 'Next column', icon: ChevronRight },
+];
+
 const HINTS: Record<Side, string> = {
   attacking: 'Each row attacks each column',
   defending: 'Each row is hit by each column',
 };
 
+/** A phone's cells are narrower than a thumb, so a tap that lands next door is put right with these. */
+function ColumnSteps({ cell, onSelect }: { cell: Cell; onSelect: (cell: Cell) => void }): ReactNode {
+  const { elements } = useCatalog();
+  return STEPS.map(({ by, ...button }) => {
+    const column = elements[elements.indexOf(cell.column) + by];
+    return (
+      <IconButton
+        key={by}
+        {...button}
+        kind="secondary"
+        disabled={!column}
+        onPress={() => column && onSelect({ ...cell, column })}
+      />
+    );
+  });
+}
+
 function Chart({ chart }: { chart: MatchupChart }): ReactNode {
-  const { superEffective } = useCatalog().pack.rules;
+  const { pack } = useCatalog();
   const [side, setSide] = useState<Side>('attacking');
   const [cell, setCell] = useState<Cell | null>(null);
   // A link that names a defender came for that answer. The order then holds, so that nothing jumps.
@@ -45,14 +69,19 @@ function Chart({ chart }: { chart: MatchupChart }): ReactNode {
   const matchup = cell && matchupAt(cell, side, chart);
   // Always there, or it would appear on top of a cell that was tapped at the bottom of the screen.
   const explanation = (
-    <View role="status" aria-live="polite" testID="explanation">
-      <Text variant="name" tone={matchup ? 'accentText' : 'text'}>
-        {matchup ? stateMatchup(matchup, side) : HINTS[side]}
-      </Text>
-      <Text variant="caption" tone="muted">
-        {matchup ? explainMultiplier(matchup.multiplier, superEffective) : 'Tap a cell to have it explained.'}
-      </Text>
-    </View>
+    <Row gap="xs">
+      <Fill role="status" aria-live="polite" testID="explanation">
+        <Text variant="name" tone={matchup ? 'accentText' : 'text'}>
+          {matchup ? stateMatchup(matchup, side) : HINTS[side]}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {matchup
+            ? explainMultiplier(matchup.multiplier, pack.rules.superEffective)
+            : 'Tap a cell to have it explained.'}
+        </Text>
+      </Fill>
+      {cell && <ColumnSteps cell={cell} onSelect={setCell} />}
+    </Row>
   );
   return (
     <ScrollScreen {...FRAME} footer={explanation}>

@@ -1,8 +1,14 @@
-import { type Effectiveness, effectivenessOf } from '@/rules/matchups';
+import { type Effectiveness, effectivenessOf, multiplierAgainst } from '@/rules/matchups';
+import type { Element, MatchupChart } from '@/schema/catalog';
 import { EFFECTIVENESS_WORDS } from '@/ui/effectiveness';
 import { formatMultiplier } from '@/ui/format';
 
 export type Side = 'attacking' | 'defending';
+
+export interface Cell {
+  row: Element;
+  column: Element;
+}
 
 export interface Matchup {
   attacker: string;
@@ -17,6 +23,12 @@ const CONSEQUENCES: Record<Effectiveness, string> = {
   resisted: 'less than normal damage',
   immune: 'no damage at all',
 };
+
+export function matchupAt({ row, column }: Cell, side: Side, chart: MatchupChart): Matchup {
+  const [attacker, defender] = side === 'attacking' ? [row, column] : [column, row];
+  const multiplier = multiplierAgainst(chart, attacker.id, [defender.id]);
+  return { attacker: attacker.name, defender: defender.name, multiplier };
+}
 
 /** One sentence from the point of view of the row's element. The elements are given by name. */
 export function stateMatchup({ attacker, defender, multiplier }: Matchup, side: Side): string {
