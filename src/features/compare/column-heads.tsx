@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
 import { IconButton } from '@/ui/button';
@@ -27,7 +27,7 @@ function Head({ column: { creature, form }, onChange }: HeadProps): ReactNode {
   const [choosingForm, setChoosingForm] = useState(false);
   const look = form ?? creature;
   const color = useCatalog().elementById.get(look.elements[0] ?? '')?.color;
-  const formName = form?.name ?? 'Usual form';
+  const formName = form?.name ?? 'Usual';
   return (
     <Cell>
       <Fill style={[styles.head, color !== undefined && { backgroundColor: tint(color) }]}>
@@ -73,7 +73,7 @@ interface ColumnHeadsProps {
   onChange: (columns: readonly Compared[]) => void;
 }
 
-export const ColumnHeads = memo(function ColumnHeads({ columns, onChange }: ColumnHeadsProps): ReactNode {
+export function ColumnHeads({ columns, onChange }: ColumnHeadsProps): ReactNode {
   return (
     <Cells>
       {columns.map((column, index) => (
@@ -85,7 +85,7 @@ export const ColumnHeads = memo(function ColumnHeads({ columns, onChange }: Colu
       ))}
     </Cells>
   );
-});
+}
 
 const styles = StyleSheet.create({
   head: { ...leaf, flexBasis: 'auto', paddingBottom: space.sm },

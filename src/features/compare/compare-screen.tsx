@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
 import type { Growth } from '@/rules/stats';
@@ -8,20 +9,24 @@ import type { StatRules } from '@/schema/pack-rules';
 import { Button } from '@/ui/button';
 import { CreaturePicker } from '@/ui/creature-picker';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Fill, Row } from '@/ui/layout';
-import { ScrollScreen } from '@/ui/screen';
+import { Column, Fill } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
 import { Slider } from '@/ui/slider';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 import { useGrowth } from '@/ui/use-growth';
 import { ColumnHeads } from './column-heads';
 import { FigureRows } from './figure-rows';
 import { MatchupRows } from './matchup-rows';
+import { NamesRow, TableEnd } from './table-parts';
 import { MAX_COMPARED, useCompared } from './use-compared';
 
 function Comparison({ growth, sliders }: { growth: Growth | null; sliders?: ReactNode }): ReactNode {
   const [columns, setColumns] = useCompared();
   const [picking, setPicking] = useState(false);
-  const settledLevel = useDeferredValue(growth?.level ?? null);
+  // The sliders answer at once, and the table follows in the background.
+  const shown = useDeferredValue(columns);
+  const shownGrowth = useDeferredValue(growth);
   const addButton = (
     <Button
       label="Add a creature"
@@ -31,8 +36,8 @@ function Comparison({ growth, sliders }: { growth: Growth | null; sliders?: Reac
     />
   );
   return (
-    <ScrollScreen title="Compare" parent="/tools" footer={columns.length > 0 && sliders}>
-      {columns.length === 0 ? (
+    <Screen title="Compare" parent="/tools" footer={shown.length > 0 && sliders}>
+      {shown.length === 0 ? (
         <EmptyState
           icon={Scale}
           title="Nothing to compare yet"
@@ -41,14 +46,21 @@ function Comparison({ growth, sliders }: { growth: Growth | null; sliders?: Reac
           {addButton}
         </EmptyState>
       ) : (
-        <Column gap="sm">
-          {columns.length < MAX_COMPARED && addButton}
-          {growth === null && <Text tone="muted">These are base stats: this game data has no formula for levels.</Text>}
-
-          <ColumnHeads columns={columns} onChange={setColumns} />
-          <FigureRows columns={columns} growth={growth} />
-          <MatchupRows columns={columns} level={settledLevel} />
-        </Column>
+        <ScrollView tabIndex={0} stickyHeaderIndices={[1]} contentContainerStyle={styles.table}>
+          <Column gap="sm" style={styles.heads}>
+            {columns.length < MAX_COMPARED && addButton}
+            {growth === null && (
+              <Text tone="muted">These are base stats: this game data has no formula for levels.</Text>
+            )}
+            <ColumnHeads columns={shown} onChange={setColumns} />
+          </Column>
+          <View>
+            <NamesRow columns={shown} />
+          </View>
+          <FigureRows columns={shown} growth={shownGrowth} />
+          <MatchupRows columns={shown} level={shownGrowth?.level ?? null} />
+          <TableEnd />
+        </ScrollView>
       )}
       {picking && (
         <CreaturePicker
@@ -56,14 +68,14 @@ function Comparison({ growth, sliders }: { growth: Growth | null; sliders?: Reac
           onClose={() => setPicking(false)}
         />
       )}
-    </ScrollScreen>
+    </Screen>
   );
 }
 
 function ComparisonAtALevel({ rules }: { rules: StatRules }): ReactNode {
   const [growth, change] = useGrowth(rules);
   const sliders = (
-    <Row gap="lg" wrap style={styles.sliders}>
+    <View style={styles.sliders}>
       <Fill style={styles.slider}>
         <Slider label="Level" {...rules.level} value={growth.level} onChange={(level) => change({ level })} />
       </Fill>
@@ -75,7 +87,7 @@ function ComparisonAtALevel({ rules }: { rules: StatRules }): ReactNode {
           onChange={(potential) => change({ potential })}
         />
       </Fill>
-    </Row>
+    </View>
   );
   return <Comparison growth={growth} sliders={sliders} />;
 }
@@ -86,6 +98,8 @@ export function CompareScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sliders: { rowGap: 0 },
+  table: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  heads: { paddingVertical: space.xs, paddingBottom: space.sm },
+  sliders: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
   slider: { minWidth: 260 },
 });

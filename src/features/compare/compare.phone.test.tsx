@@ -16,7 +16,7 @@ test('creatures and forms are compared at one level, with the highest marked', a
     expect(await screen.findByLabelText(label)).toBeVisible();
   }
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Form of Brook: Usual form' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Form of Brook: Usual' }));
   await fireEvent.press(screen.getByRole('radio', { name: 'Boiling' }));
   await fireEvent.press(screen.getByRole('button', { name: 'Remove Torch' }));
   expect(screen.getByLabelText('Brook: HP 115')).toBeVisible();

@@ -7,10 +7,9 @@ import { baseTotal, combatPower, type Growth, statsAt } from '@/rules/stats';
 import { STAT_KEYS } from '@/schema/stats';
 import { formatNumber } from '@/ui/format';
 import { Icon } from '@/ui/icon';
-import { Card, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { Cell, Cells, RowLabel } from './table-parts';
+import { Cell, TableRow } from './table-parts';
 import type { Compared } from './use-compared';
 
 interface FigureRowProps {
@@ -24,30 +23,26 @@ function FigureRow({ label, columns, values, large = false }: FigureRowProps): R
   const highest = Math.max(...values);
   const differ = values.some((value) => value !== highest);
   return (
-    <View style={styles.row} testID={`compare-${label}`}>
-      <RowLabel>{label}</RowLabel>
-      <Cells>
-        {values.map((value, index) => {
-          const leads = differ && value === highest;
-          const name = columns[index]?.creature.name;
-          return (
-            <Cell
-              key={index}
-              accessible
-              role="img"
-              aria-label={`${name}: ${label} ${value}${leads ? ', highest' : ''}`}
-            >
-              <Row gap="xs" style={styles.figure}>
-                {leads && <Icon glyph={Crown} size={14} tone="accentText" />}
-                <Text variant={large ? 'title' : 'name'} tone={leads ? 'accentText' : 'text'}>
-                  {formatNumber(value)}
-                </Text>
-              </Row>
-            </Cell>
-          );
-        })}
-      </Cells>
-    </View>
+    <TableRow label={label} testID={`compare-${label}`}>
+      {values.map((value, index) => {
+        const leads = differ && value === highest;
+        const name = columns[index]?.creature.name;
+        return (
+          <Cell
+            key={index}
+            accessible
+            role="img"
+            style={styles.figure}
+            aria-label={`${name}: ${label} ${value}${leads ? ', highest' : ''}`}
+          >
+            {leads && <Icon glyph={Crown} size={14} tone="accentText" />}
+            <Text variant={large ? 'title' : 'name'} tone={leads ? 'accentText' : 'text'}>
+              {formatNumber(value)}
+            </Text>
+          </Cell>
+        );
+      })}
+    </TableRow>
   );
 }
 
@@ -58,7 +53,7 @@ export function FigureRows({ columns, growth }: { columns: readonly Compared[]; 
   const bases = columns.map(({ creature, form }) => (form ?? creature).stats);
   const stats = formula && growth ? bases.map((base) => statsAt(base, growth, formula)) : bases;
   return (
-    <Card flush>
+    <View>
       {formula && (
         <FigureRow label="Combat Power" columns={columns} values={stats.map((it) => combatPower(it, formula))} large />
       )}
@@ -66,11 +61,10 @@ export function FigureRows({ columns, growth }: { columns: readonly Compared[]; 
         <FigureRow key={key} label={statLabels[key]} columns={columns} values={stats.map((it) => it[key])} />
       ))}
       <FigureRow label="Base total" columns={columns} values={bases.map(baseTotal)} />
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create(({ colors }) => ({
-  row: { paddingTop: 2, paddingBottom: space.xs, borderBottomWidth: 1, borderColor: colors.background },
-  figure: { justifyContent: 'center' },
-}));
+const styles = StyleSheet.create({
+  figure: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+});
