@@ -1,11 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { useCollection, useMark } from '@/data/personal/use-collection';
-import { type Collectable, collectables } from '@/rules/collection';
+import { LongList, type LongListHandle } from '@/platform/long-list';
+import type { Collectable } from '@/rules/collection';
 import { Chip, ChipGroup } from '@/ui/chip';
 import { askToConfirm } from '@/ui/dialogs';
 import { EmptyState } from '@/ui/empty-state';
@@ -16,14 +16,13 @@ import { Segmented } from '@/ui/segmented';
 import { SearchField } from '@/ui/text-field';
 import { space } from '@/ui/theme';
 import { useColumnCount } from '@/ui/use-column-count';
-import { useNameFilter } from '@/ui/use-name-filter';
 import { ChecklistCard, nameOf } from './checklist-card';
 import { GroupCard } from './group-card';
-import { type Group, groupIdsOf, type Grouping, groupsOf } from './groups';
+import { type Group, groupsOf } from './groups';
 import { Summary } from './summary';
 import { useCatchWithUndo } from './use-catch-with-undo';
+import { type Choices, useChecklist } from './use-checklist';
 
-type View = 'checklist' | Grouping;
 type Card = Collectable | Group;
 
 const VIEWS = [
@@ -46,18 +45,13 @@ export function CollectionScreen(): ReactNode {
   const mark = useMark();
   const catchWithUndo = useCatchWithUndo();
   const columns = useColumnCount(320);
-  const list = useRef<FlashListRef<Card>>(null);
-  const [view, setView] = useState<View>('checklist');
-  const [typed, setTyped] = useState('');
-  const [group, setGroup] = useState<Group | null>(null);
-  const [onlyMissing, setOnlyMissing] = useState(false);
-
-  const all = useMemo(() => collectables(catalog.creatures), [catalog]);
-  const matches = useNameFilter(all, typed, nameOf).filter(
-    ({ creature }) => group === null || groupIdsOf(creature, group.grouping).includes(group.subject.id),
-  );
-  const isCaught = ({ creature, form }: Collectable): boolean => collection.has(creature.id, form?.id);
-  const missing = matches.filter((item) => !isCaught(item));
+  const list = useRef<LongListHandle>(null);
+  const [choices, setChoices] = useState<Choices>({ view: 'checklist', typed: '', group: null, onlyMissing: false });
+  const choose = (change: Partial<Choices>): void => setChoices((current) => ({ ...current, ...change }));
+  // The controls answer at once, and the list follows in the background.
+  const shown = useDeferredValue(choices);
+  const { view, onlyMissing } = shown;
+  const { matches, missing } = useChecklist(shown);
   const cards = view !== 'checklist' ? groupsOf(catalog, view, collection) : onlyMissing ? missing : matches;
 
   const onMark = useCallback(
@@ -75,22 +69,24 @@ export function CollectionScreen(): ReactNode {
     catchWithUndo(missing, `Marked ${count}`);
   };
   const openGroup = (chosen: Group): void => {
-    setGroup(chosen);
-    setTyped('');
-    setView('checklist');
+    choose({ view: 'checklist', typed: '', group: chosen });
     list.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
   const header = (
     <Column style={{ padding: space.xs }}>
       <Summary />
-      <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
+      <Segmented label="View" options={VIEWS} value={choices.view} onChange={(next) => choose({ view: next })} />
       {view === 'checklist' && (
         <Column gap="xs">
-          <SearchField label="Find by name" value={typed} onChangeText={setTyped} />
+          <SearchField label="Find by name" value={choices.typed} onChangeText={(typed) => choose({ typed })} />
           <ChipGroup label="Checklist options">
-            {group && <Chip label={group.subject.name} selected onPress={() => setGroup(null)} />}
-            <Chip label="Not caught" selected={onlyMissing} onPress={() => setOnlyMissing(!onlyMissing)} />
+            {shown.group && <Chip label={shown.group.subject.name} selected onPress={() => choose({ group: null })} />}
+            <Chip
+              label="Not caught"
+              selected={choices.onlyMissing}
+              onPress={() => choose({ onlyMissing: !choices.onlyMissing })}
+            />
             {missing.length > 0 && <Chip label="Mark all" icon={CheckCheck} onPress={() => void markShown()} />}
           </ChipGroup>
         </Column>
@@ -111,25 +107,23 @@ export function CollectionScreen(): ReactNode {
     );
   return (
     <Screen title="Collection" parent="/tools" width="wide">
-      <FlashList<Card>
+      <LongList<Card>
         ref={list}
-        key={columns}
-        data={cards}
-        numColumns={columns}
-        keyExtractor={keyOf}
-        getItemType={(card) => Number(isGroup(card))}
-        renderItem={({ item }) =>
+        items={cards}
+        columns={columns}
+        rowHeight={68}
+        keyOf={keyOf}
+        typeOf={(card) => (isGroup(card) ? 'group' : 'creature')}
+        renderItem={(item) =>
           isGroup(item) ? (
             <GroupCard group={item} onPress={() => openGroup(item)} />
           ) : (
-            <ChecklistCard item={item} caught={isCaught(item)} onMark={onMark} />
+            <ChecklistCard item={item} caught={collection.has(item.creature.id, item.form?.id)} onMark={onMark} />
           )
         }
-        ListHeaderComponent={header}
-        ListEmptyComponent={empty}
-        contentContainerStyle={{ paddingHorizontal: space.md, paddingBottom: space.lg }}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        header={header}
+        empty={empty}
+        padding={{ sides: space.md, bottom: space.lg }}
       />
     </Screen>
   );

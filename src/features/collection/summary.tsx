@@ -1,5 +1,5 @@
 import CircleOff from 'lucide-react-native/icons/circle-off';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { useCollection } from '@/data/personal/use-collection';
 import { useRecords } from '@/data/personal/use-records';
@@ -20,7 +20,7 @@ export function Summary(): ReactNode {
   const { hasAny } = useCollection();
   const caughtCreatures = useRecords(caughtCreatureRecords);
   const caughtForms = useRecords(caughtFormRecords);
-  const allForms = useMemo(() => creatures.flatMap(({ forms }) => forms), [creatures]);
+  const allForms = creatures.flatMap(({ forms }) => forms);
   const overall = progressOf(creatures, hasAny);
   const usual = progressOf(creatures, ({ id }) => caughtCreatures.has(id));
   const forms = progressOf(allForms, ({ id }) => caughtForms.has(id));

@@ -6,9 +6,11 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
 import { useDocument } from '@/data/content/use-content';
+import { textSize } from '@/platform/text-size';
 import type { Egg } from '@/schema/planners';
 import { Badge, Notice } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
 import { CreatureIcon } from '@/ui/creature-icon';
 import { ElementMarks } from '@/ui/element';
 import { EntryIcon } from '@/ui/entry-link';
@@ -64,7 +66,7 @@ function EggPage({ egg, eggs }: { egg: Egg; eggs: Egg[] }): ReactNode {
       <Column>
         <Card>
           <Row wrap gap="lg">
-            <EntryIcon entry={egg} size={96} />
+            <EntryIcon entry={egg} size={80} />
             <Column gap="sm" style={styles.about}>
               <Badge kind="accent" icon={HandHeart} label={describePats(egg)} />
               {egg.description !== null && <Text tone="muted">{egg.description}</Text>}
@@ -77,7 +79,7 @@ function EggPage({ egg, eggs }: { egg: Egg; eggs: Egg[] }): ReactNode {
         {tracking ? (
           <Row wrap spread>
             <NextReset />
-            <Button label="Track another" kind="quiet" icon={Plus} onPress={() => actions.start(egg)} />
+            <Chip label="Track another" icon={Plus} onPress={() => actions.start(egg)} />
           </Row>
         ) : (
           <Button label="Start hatch tracker" kind="primary" icon={Plus} onPress={() => actions.start(egg)} />
@@ -122,7 +124,7 @@ export function EggScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  about: { flexGrow: 1, flexShrink: 1, flexBasis: 160, alignItems: 'flex-start' },
+  about: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(140), alignItems: 'flex-start' },
   hatch: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { itemSearchQuery } from '@/data/content/item-search';
 import { useCatalog } from '@/data/content/use-catalog';
 import { useContent } from '@/data/content/use-content';
+import { LongList } from '@/platform/long-list';
 import type { EntryKey } from '@/schema/entry-key';
 import { EmptyState } from '@/ui/empty-state';
 import { EntryIcon } from '@/ui/entry-link';
@@ -24,10 +24,10 @@ export function ItemPicker({ onPick, onClose }: { onPick: (key: EntryKey) => voi
       <View style={styles.search}>
         <SearchField label="Find an item" value={typed} onChangeText={setTyped} autoFocus />
       </View>
-      <FlashList
-        data={items}
-        keyExtractor={({ key }) => key}
-        renderItem={({ item }) => (
+      <LongList
+        items={items}
+        keyOf={({ key }) => key}
+        renderItem={(item) => (
           <ListRow
             title={item.name}
             subtitle={categoryById.get(item.category)?.name}
@@ -38,9 +38,7 @@ export function ItemPicker({ onPick, onClose }: { onPick: (key: EntryKey) => voi
             }}
           />
         )}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
+        empty={
           items && (
             <EmptyState
               icon={SearchX}

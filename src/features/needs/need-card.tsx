@@ -3,10 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { type ItemSources, itemSourcesQuery } from '@/data/content/item-sources';
 import { useContent } from '@/data/content/use-content';
 import { useRecords } from '@/data/personal/use-records';
+import { textSize } from '@/platform/text-size';
 import type { Need } from '@/rules/needs';
 import type { EntryRef } from '@/schema/entry-key';
 import { neededItemRecords } from '@/schema/personal/planners';
@@ -79,20 +81,20 @@ export function NeedCard({ need, item, actions }: NeedCardProps): ReactNode {
         }
       />
       <Column gap="sm" style={styles.counts}>
-        <Row wrap spread aria-live="polite" style={styles.status}>
-          {left === 0 ? (
-            <Badge kind="good" icon={CircleCheck} label="Enough" />
-          ) : (
-            <Text variant="heading" tone="accentText">{`${formatNumber(left)} left`}</Text>
-          )}
-          <Text variant="caption" tone="muted">
-            {`Need ${formatNumber(total)}`}
-            {forTalents > 0 && (byHand > 0 ? `, ${formatNumber(forTalents)} for talents` : ' for talents')}
-          </Text>
-        </Row>
         <ProgressBar label={`${name} owned`} value={owned} max={total} />
         {/* The list reuses a card for other items, and half-typed text must not follow. */}
         <Row key={key} wrap style={styles.fields}>
+          <View aria-live="polite" style={byHand > 0 ? styles.statusLine : styles.status}>
+            {left === 0 ? (
+              <Badge kind="good" icon={CircleCheck} label="Enough" />
+            ) : (
+              <Text variant="heading" tone="accentText">{`${formatNumber(left)} left`}</Text>
+            )}
+            <Text variant="caption" tone="muted">
+              {`Need ${formatNumber(total)}`}
+              {forTalents > 0 && (byHand > 0 ? ` (${formatNumber(forTalents)} for talents)` : ' for talents')}
+            </Text>
+          </View>
           {byHand > 0 && (
             <QuantityField
               label={forTalents > 0 ? 'Extra need' : 'Need'}
@@ -117,6 +119,14 @@ export function NeedCard({ need, item, actions }: NeedCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   counts: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  status: { minHeight: 26 },
+  status: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(90), alignSelf: 'center', alignItems: 'flex-start' },
+  statusLine: {
+    width: '100%',
+    minHeight: 26,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   fields: { alignItems: 'flex-start' },
 });

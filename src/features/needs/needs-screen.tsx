@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit/array';
 import { useNavigation } from 'expo-router';
 import Backpack from 'lucide-react-native/icons/backpack';
@@ -12,6 +11,7 @@ import { entryRefsQuery } from '@/data/content/entries';
 import { defineQuery, useContent, useDocument } from '@/data/content/use-content';
 import { type Needs, useNeeds } from '@/data/personal/use-needs';
 import { useTalentPlans } from '@/data/personal/use-talent-plans';
+import { LongList } from '@/platform/long-list';
 import type { EntryKey } from '@/schema/entry-key';
 import type { TalentTree } from '@/schema/planners';
 import { Button } from '@/ui/button';
@@ -95,17 +95,16 @@ function NeedList({ needs, trees }: { needs: Needs; trees: TalentTree[] }): Reac
   );
   return (
     <>
-      <FlashList
-        data={shown}
-        keyExtractor={({ key }) => key}
-        renderItem={({ item: need }) => (
+      <LongList
+        items={shown}
+        keyOf={({ key }) => key}
+        rowHeight={160}
+        renderItem={(need) => (
           <View style={styles.line}>
             <NeedCard need={need} item={items.get(need.key) ?? undefined} actions={actions} />
           </View>
         )}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
+        header={
           <Column gap="sm" style={styles.line}>
             {present.length > 0 && (
               <Summary left={present.filter(({ left }) => left > 0).length} total={present.length} />

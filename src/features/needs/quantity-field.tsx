@@ -68,6 +68,7 @@ const styles = StyleSheet.create(({ colors }) => ({
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     padding: 0,
+    borderRadius: radius.md,
     textAlign: 'center',
     fontFamily: DISPLAY_FONT,
     fontSize: textSize(17),

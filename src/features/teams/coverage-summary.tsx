@@ -6,6 +6,7 @@ import { useCatalog } from '@/data/content/use-catalog';
 import type { AttackBook } from '@/rules/team-roster';
 import { type BattleRules, type Fighter, teamReport } from '@/rules/teams';
 import { Badge } from '@/ui/badge';
+import { ChipGroup } from '@/ui/chip';
 import { ElementMark } from '@/ui/element';
 import { Card, Row } from '@/ui/layout';
 import { href } from '@/ui/routes';
@@ -74,11 +75,11 @@ export function CoverageSummary({ fighters, attacks, rules }: CoverageSummaryPro
           <Text variant="label" tone="muted">
             Cannot hit super-effectively
           </Text>
-          <Row wrap style={styles.chips}>
+          <ChipGroup label="Missing elements">
             {missing.map(({ elementId }) => (
               <MissingChip key={elementId} elementId={elementId} />
             ))}
-          </Row>
+          </ChipGroup>
         </>
       )}
     </Card>
@@ -87,7 +88,7 @@ export function CoverageSummary({ fighters, attacks, rules }: CoverageSummaryPro
 
 const styles = StyleSheet.create(({ colors }) => ({
   card: { gap: space.xs },
-  chips: { rowGap: 0 },
+
   target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     flexDirection: 'row',

@@ -16,6 +16,8 @@ import { fighterHref } from './fighter-row';
 import { LevelChoice } from './level-choice';
 import type { Occupant } from './members';
 
+const ACTION = { flexGrow: 1 };
+
 /** Lists every attack at any level, so that the sheet keeps its height while the slider moves. */
 function Attacks({ fighter, learnable }: { fighter: Fighter; learnable: readonly Attack[] }): ReactNode {
   if (learnable.length === 0) return <Text tone="muted">The game data lists no attacking skill for it.</Text>;
@@ -78,9 +80,17 @@ export function MemberSheet({ occupant, learnable, teamLevel, onChange, ...actio
         </>
       )}
       <Row wrap>
-        {fighter && <Button label="Details" icon={BookOpen} href={fighterHref(fighter)} onPress={actions.onClose} />}
-        <Button label="Replace" icon={Replace} onPress={actions.onReplace} />
-        <Button label="Remove" kind="danger" icon={Trash} onPress={actions.onRemove} />
+        {fighter && (
+          <Button
+            label="Details"
+            icon={BookOpen}
+            href={fighterHref(fighter)}
+            onPress={actions.onClose}
+            style={ACTION}
+          />
+        )}
+        <Button label="Replace" icon={Replace} onPress={actions.onReplace} style={ACTION} />
+        <Button label="Remove" kind="danger" icon={Trash} onPress={actions.onRemove} style={ACTION} />
       </Row>
     </Sheet>
   );

@@ -24,21 +24,26 @@ interface SlotProps {
 
 function Slot({ occupant, number, onPress }: SlotProps): ReactNode {
   const { elementById } = useCatalog();
+  if (occupant === null && !onPress) {
+    return (
+      <View style={[styles.slot, styles.empty]}>
+        <Text variant="label" tone="muted">
+          Empty
+        </Text>
+      </View>
+    );
+  }
   if (occupant === null) {
     return (
-      <Touchable
-        aria-label={`Slot ${number}: ${onPress ? 'Add creature' : 'Empty'}`}
-        disabled={!onPress}
-        onPress={onPress}
-        style={[styles.slot, styles.empty]}
-      >
-        {onPress && <Icon glyph={Plus} tone="accentText" />}
+      <Touchable aria-label={`Slot ${number}: Add creature`} onPress={onPress} style={[styles.slot, styles.empty]}>
+        <Icon glyph={Plus} tone="accentText" />
         <Text variant="label" tone="accentText" style={styles.shrink}>
-          {onPress ? 'Add creature' : 'Empty'}
+          Add creature
         </Text>
       </Touchable>
     );
   }
+
   const { member, creature, fighter } = occupant;
   const name = creature?.name ?? REMOVED_IN_UPDATE;
   const form = creature && !fighter ? `Form: ${REMOVED_IN_UPDATE}` : fighter?.form?.name;
@@ -94,7 +99,7 @@ const styles = StyleSheet.create(({ colors }) => ({
     flexShrink: 1,
     flexBasis: '40%',
     minWidth: Math.min(160 * textScale(), 280),
-    minHeight: 72,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -13,6 +13,7 @@ import { formatCount, formatNumber } from '@/ui/format';
 import { Card, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { useStaged } from '@/ui/use-staged';
 import { useWork } from '@/ui/use-work';
 import { AddButton, FighterRow } from './fighter-row';
 import type { Lineup } from './members';
@@ -70,6 +71,10 @@ function FillCard({ fill, rank, onAdd }: { fill: TeamFill; rank: number; onAdd: 
   );
 }
 
+function FillCards({ fills, onAdd }: { fills: TeamFill[]; onAdd: AdviceProps['onAdd'] }): ReactNode {
+  return useStaged(fills, 1).map((fill, index) => <FillCard key={index} fill={fill} rank={index + 1} onAdd={onAdd} />);
+}
+
 function Fills({ lineup: { fighters, emptySlots }, attacks, rules, onAdd }: AdviceProps): ReactNode {
   const roster = useRoster(attacks, teamLevel(fighters));
   const search = useWork(
@@ -88,7 +93,7 @@ function Fills({ lineup: { fighters, emptySlots }, attacks, rules, onAdd }: Advi
     );
   }
   if (search.result.length === 0) return <NobodyToSuggest />;
-  return search.result.map((fill, index) => <FillCard key={index} fill={fill} rank={index + 1} onAdd={onAdd} />);
+  return <FillCards fills={search.result} onAdd={onAdd} />;
 }
 
 function obstacleOf({ lineup, rules }: AdviceProps): string | null {

@@ -1,10 +1,12 @@
+import Swords from 'lucide-react-native/icons/swords';
 import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import type { TeamMember } from '@/schema/personal/battle';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { useMirrorToRoute, useRouteParams } from '@/ui/route-params';
 import { Segmented } from '@/ui/segmented';
-import { Text } from '@/ui/text';
 import { Counters } from './counters';
 import { CoverageDetails } from './coverage-details';
 import { linkedMember, occupantOf } from './members';
@@ -34,7 +36,9 @@ export const TeamAdvice = memo(function TeamAdvice(advice: AdviceProps): ReactNo
         (lineup.fighters.length > 0 ? (
           <CoverageDetails fighters={lineup.fighters} rules={rules} />
         ) : (
-          <Text tone="muted">Fill a slot to see its coverage, or let Suggest draft a team.</Text>
+          <EmptyState icon={Swords} title="No coverage yet" message="Fill a slot, or start from a suggested team.">
+            <Button label="Draft a team" onPress={() => setView('suggestions')} />
+          </EmptyState>
         ))}
       {shown === 'suggestions' && <Suggestions {...advice} />}
       {shown === 'counters' && <Counters {...advice} opponent={opponent} onChooseOpponent={choose} />}

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { useAttackBook, useBattleRules } from '@/data/content/battle';
 import type { AttackBook } from '@/rules/team-roster';
 import type { Fighter } from '@/rules/teams';
@@ -9,6 +9,7 @@ import { ScrollScreen } from '@/ui/screen';
 import { OpenLinkButton } from '@/ui/share-open-link';
 import { SharePreview, useLinkCode } from '@/ui/share-preview';
 import { TwoColumns } from '@/ui/two-columns';
+import { useLatest } from '@/ui/use-latest';
 import { CoverageDetails } from './coverage-details';
 import { CoverageSummary } from './coverage-summary';
 import { memberOf, useLineup } from './members';
@@ -24,20 +25,20 @@ function Builder({ attacks }: { attacks: AttackBook }): ReactNode {
   const rules = useBattleRules();
   const lineup = useLineup(team.slots, attacks);
   const { admit, question } = useAdmission(team, lineup);
-  // The slots and the answer follow an edit at once. The advice catches up, which needs its props to hold still.
+  // The slots follow an edit at once. The rest catches up, which needs its props to hold still.
   const settled = useDeferredValue(lineup);
-  const latestAdmit = useRef(admit);
-  useLayoutEffect(() => {
-    latestAdmit.current = admit;
-  });
-  const add = useCallback((newcomers: readonly Fighter[]) => latestAdmit.current(newcomers.map(memberOf)), []);
+  const latestAdmit = useLatest(admit);
+  const add = useCallback(
+    (newcomers: readonly Fighter[]) => latestAdmit.current(newcomers.map(memberOf)),
+    [latestAdmit],
+  );
   // A link that names an opponent came for its counters. The order then holds, so that nothing jumps.
   const [adviceFirst] = useState(useRouteParams<'opponent'>().opponent !== undefined);
 
   const editor = (
     <Column>
       <TeamBar team={team} />
-      <CoverageSummary fighters={lineup.fighters} attacks={attacks} rules={rules} />
+      <CoverageSummary fighters={settled.fighters} attacks={attacks} rules={rules} />
       <SlotEditor team={team} lineup={lineup} attacks={attacks} />
       {team.hasChanges && <SaveBar team={team} />}
       {question}

@@ -1,6 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { clamp } from 'es-toolkit/math';
 import { type DragHandlers, type Point, SLOP } from '@/platform/drag-contract';
+import type { LongListHandle } from '@/platform/long-list';
 import type { Place } from '@/rules/tiers';
 import { type BoardLine, type BoardMetrics, creatureAt, edgeScrollSpeed, placeAt } from './board-lines';
 
@@ -11,7 +11,7 @@ export interface Drag {
 }
 
 interface Board {
-  list: FlashListRef<BoardLine> | null;
+  list: LongListHandle | null;
   lines: readonly BoardLine[];
   metrics: BoardMetrics;
   onDrop: (creatureId: string, to: Place) => void;

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DragSurface } from '@/platform/drag-surface';
+import { LongList, type LongListHandle } from '@/platform/long-list';
 import { textScale } from '@/platform/text-size';
 import { type Place, POOL } from '@/rules/tiers';
 import type { TierRow } from '@/schema/personal/tiers';
@@ -11,10 +11,8 @@ import { useWideWindow } from '@/ui/use-wide-window';
 import { BoardDrag, type Drag } from './board-drag';
 import { type BoardLine, boardLines, type BoardMetrics } from './board-lines';
 import { RowTitle, Tiles } from './row-lines';
-import { tierColor } from './tier-look';
-import { Ghost } from './tile';
-
-export const POOL_LABEL = 'Unranked';
+import { POOL_LABEL, tierColor } from './tier-look';
+import { Ghost, TILE_HEIGHT } from './tile';
 
 interface Editing {
   pool: readonly string[];
@@ -36,14 +34,11 @@ interface BoardProps {
 function useMetrics(): BoardMetrics {
   const wide = useWideWindow();
   const scale = Math.max(1, textScale());
-  return useMemo(
-    () => ({
-      margin: space.md,
-      railWidth: Math.round((wide ? 48 : 20) + 24 * scale),
-      minTileWidth: Math.round((wide ? 40 : 16) + 48 * scale),
-    }),
-    [wide, scale],
-  );
+  return {
+    margin: space.md,
+    railWidth: Math.round((wide ? 48 : 20) + 24 * scale),
+    minTileWidth: Math.round((wide ? 40 : 15) + 48 * scale),
+  };
 }
 
 const keyOf = (line: BoardLine): string => line.key;
@@ -54,8 +49,8 @@ export function Board({ rows, header, editing }: BoardProps): ReactNode {
   const estimate = Math.min(useWindowDimensions().width, contentWidth.wide);
   const [width, setWidth] = useState(estimate);
   const pool = editing?.pool ?? null;
-  const lines = useMemo(() => boardLines(rows, pool, width, metrics), [rows, pool, width, metrics]);
-  const list = useRef<FlashListRef<BoardLine>>(null);
+  const lines = boardLines(rows, pool, width, metrics);
+  const list = useRef<LongListHandle>(null);
   const [drag, setDrag] = useState<Drag | null>(null);
   const [dragging] = useState(() => new BoardDrag(setDrag));
   useLayoutEffect(() => {
@@ -63,7 +58,7 @@ export function Board({ rows, header, editing }: BoardProps): ReactNode {
   });
   useLayoutEffect(() => () => dragging.cancel(), [dragging]);
 
-  const renderLine = ({ item: line }: { item: BoardLine }): ReactElement | null => {
+  const renderLine = (line: BoardLine): ReactElement | null => {
     const row = rows[line.row];
     const facts = {
       row: line.row,
@@ -87,15 +82,14 @@ export function Board({ rows, header, editing }: BoardProps): ReactNode {
     );
   };
   const board = (
-    <FlashList
+    <LongList
       ref={list}
-      data={lines}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
+      items={lines}
+      keyOf={keyOf}
+      typeOf={typeOf}
       renderItem={renderLine}
-      ListHeaderComponent={header}
-      drawDistance={120}
-      maintainVisibleContentPosition={{ disabled: true }}
+      rowHeight={TILE_HEIGHT}
+      header={header}
     />
   );
   return (

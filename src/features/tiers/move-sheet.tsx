@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
@@ -17,8 +18,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { leaf, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { POOL_LABEL } from './board';
-import { missingName, tierColor } from './tier-look';
+import { missingName, POOL_LABEL, tierColor } from './tier-look';
 import { Face } from './tile';
 import type { TierLists } from './use-tier-lists';
 
@@ -51,7 +51,7 @@ export function MoveSheet({ creatureId, lists, inTurn, onClose }: MoveSheetProps
   return (
     <Sheet title={name} onClose={onClose}>
       <Row gap="md">
-        <Face creatureId={creatureId} size={72} />
+        <Face creatureId={creatureId} size={64} />
         <Fill>
           {creature ? (
             <Column gap="xs">
@@ -68,6 +68,9 @@ export function MoveSheet({ creatureId, lists, inTurn, onClose }: MoveSheetProps
             </Text>
           )}
         </Fill>
+        {creature && !inTurn && (
+          <IconButton label={`About ${name}`} icon={Info} href={creatureHref(creatureId)} onPress={onClose} />
+        )}
       </Row>
       <Row wrap role="group" aria-label="Rows">
         {rows.map(({ label }, row) => (
@@ -111,10 +114,11 @@ export function MoveSheet({ creatureId, lists, inTurn, onClose }: MoveSheetProps
         {inTurn && <Text role="status" tone="muted">{`${name} is next. ${formatNumber(inTurn.left)} to go.`}</Text>}
         {inTurn && <Button label="Skip" onPress={inTurn.skip} />}
         {home && (
-          <Button label={creature ? `Move to ${POOL_LABEL}` : 'Take off the list'} onPress={() => moveTo(POOL)} />
-        )}
-        {creature && !inTurn && (
-          <Button label="Open its page" kind="quiet" href={creatureHref(creatureId)} onPress={onClose} />
+          <Button
+            label={creature ? `Move to ${POOL_LABEL}` : 'Take off the list'}
+            onPress={() => moveTo(POOL)}
+            style={styles.wide}
+          />
         )}
       </Row>
     </Sheet>
@@ -135,4 +139,5 @@ const styles = StyleSheet.create({
     padding: space.sm,
   },
   label: { flexShrink: 1 },
+  wide: { flexGrow: 1 },
 });

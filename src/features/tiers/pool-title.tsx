@@ -11,7 +11,7 @@ import { Row } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
-import { POOL_LABEL } from './board';
+import { POOL_LABEL } from './tier-look';
 import type { TierLists } from './use-tier-lists';
 
 interface PoolTitleProps {

@@ -8,7 +8,7 @@ import { Text } from '@/ui/text';
 import { leaf, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import type { BoardMetrics, TileLine } from './board-lines';
-import { NoTile, Tile, TILE_ICON } from './tile';
+import { NoTile, Tile } from './tile';
 
 export interface RowFacts {
   row: number;
@@ -132,7 +132,7 @@ const styles = StyleSheet.create(({ colors }) => ({
     paddingVertical: space.xs,
   },
   label: { flexShrink: 1 },
-  tiles: { flex: 1, flexDirection: 'row', minHeight: TILE_ICON + 22 },
+  tiles: { flex: 1, flexDirection: 'row', minHeight: 52 },
   hint: { flex: 1, alignSelf: 'center', paddingHorizontal: space.md, paddingVertical: space.xs },
   gaps: {
     position: 'absolute',

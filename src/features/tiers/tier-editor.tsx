@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { moveCreature, unrankedIds } from '@/rules/tiers';
 import { IconButton } from '@/ui/button';
@@ -25,8 +25,9 @@ type OpenSheet =
 
 export function TierEditor({ lists }: { lists: TierLists }): ReactNode {
   const { creatures, creatureById } = useCatalog();
-  const { rows } = lists.list;
-  const pool = useMemo(() => unrankedIds(rows, creatures), [rows, creatures]);
+  // The sheets act on the list as it is, while the board follows in the background.
+  const shown = useDeferredValue(lists);
+  const pool = unrankedIds(shown.list.rows, creatures);
   const navigation = useNavigation<{ setParams: (params: { add: undefined }) => void }>();
   const { add } = useRouteParams<'add'>();
   const [opened, open] = useState<OpenSheet | null>(null);
@@ -38,7 +39,8 @@ export function TierEditor({ lists }: { lists: TierLists }): ReactNode {
   const onPressCreature = useCallback((id: string) => open({ type: 'creature', id }), []);
   const onPressRow = useCallback((index: number) => open({ type: 'row', index }), []);
   const editing = { lists, onClose: close };
-  const nextInTurn = sheet?.type === 'inTurn' ? pool[sheet.skipped] : undefined;
+  const waiting = sheet?.type === 'inTurn' ? unrankedIds(lists.list.rows, creatures).slice(sheet.skipped) : [];
+  const [nextInTurn] = waiting;
   if (sheet?.type === 'inTurn' && nextInTurn === undefined) open(null);
 
   return (
@@ -54,14 +56,14 @@ export function TierEditor({ lists }: { lists: TierLists }): ReactNode {
       }
     >
       <Board
-        rows={rows}
-        header={<Toolbar lists={lists} unrankedCount={pool.length} onOpenLists={() => open({ type: 'lists' })} />}
+        rows={shown.list.rows}
+        header={<Toolbar lists={shown} unrankedCount={pool.length} onOpenLists={() => open({ type: 'lists' })} />}
         editing={{
           pool,
           poolTitle: (
-            <PoolTitle lists={lists} count={pool.length} onRankInTurn={() => open({ type: 'inTurn', skipped: 0 })} />
+            <PoolTitle lists={shown} count={pool.length} onRankInTurn={() => open({ type: 'inTurn', skipped: 0 })} />
           ),
-          onDrop: (id, to) => lists.editRows((current) => moveCreature(current, id, to)),
+          onDrop: (id, to) => shown.editRows((current) => moveCreature(current, id, to)),
           onPressCreature,
           onPressRow,
         }}
@@ -76,7 +78,7 @@ export function TierEditor({ lists }: { lists: TierLists }): ReactNode {
         <MoveSheet
           {...editing}
           creatureId={nextInTurn}
-          inTurn={{ left: pool.length - sheet.skipped, skip: () => open({ ...sheet, skipped: sheet.skipped + 1 }) }}
+          inTurn={{ left: waiting.length, skip: () => open({ ...sheet, skipped: sheet.skipped + 1 }) }}
         />
       )}
     </Screen>

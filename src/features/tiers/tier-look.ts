@@ -1,6 +1,8 @@
 import { isPlaceholder } from '@/rules/share-references';
 import { REMOVED_IN_UPDATE } from '@/ui/entry-link';
 
+export const POOL_LABEL = 'Unranked';
+
 /** A dusk sky, from the lantern's amber in the top row through rose to periwinkle. Dark ink reads on all of it. */
 export function tierColor(row: number, rowCount: number): string {
   const depth = row / Math.max(1, rowCount - 1);

@@ -12,7 +12,8 @@ import { FLOATING_SHADOW, leaf, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { missingName } from './tier-look';
 
-export const TILE_ICON = 46;
+const TILE_ICON = 46;
+export const TILE_HEIGHT = TILE_ICON + 22;
 const GHOST_ICON = 64;
 
 export function Face({ creatureId, size }: { creatureId: string; size: number }): ReactNode {

@@ -10,7 +10,7 @@ import { useCatalog } from '@/data/content/use-catalog';
 import { undoReplace } from '@/rules/tier-undo';
 import { emptyRows, fillKeepsLabels, fillRows } from '@/rules/tiers';
 import { Button } from '@/ui/button';
-import { Chip, ChipGroup } from '@/ui/chip';
+import { Chip, ChipStrip } from '@/ui/chip';
 import { askToConfirm } from '@/ui/dialogs';
 import { formatCount, formatNumber } from '@/ui/format';
 import { Icon } from '@/ui/icon';
@@ -76,7 +76,7 @@ export function Toolbar({ lists: { list, editWithUndo }, unrankedCount, onOpenLi
         </Touchable>
         <Button label="Share link" kind="primary" icon={Share2} onPress={() => void share(list)} />
       </Row>
-      <ChipGroup label="List actions">
+      <ChipStrip label="List actions">
         <Chip label="Fill from base stats" icon={WandSparkles} onPress={() => void fill()} />
         <Chip
           aria-label="Save as image"
@@ -86,14 +86,14 @@ export function Toolbar({ lists: { list, editWithUndo }, unrankedCount, onOpenLi
           onPress={() => image.save(list)}
         />
         <Chip label="Reset" icon={RotateCcw} onPress={() => void reset()} />
-      </ChipGroup>
+      </ChipStrip>
       {image.capture}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: space.xs, paddingHorizontal: space.md, paddingBottom: space.sm },
-  switcher: { flexShrink: 1, maxWidth: '100%', minHeight: TOUCH_TARGET, paddingLeft: space.xs },
+  toolbar: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  switcher: { flexShrink: 1, maxWidth: '100%', minHeight: TOUCH_TARGET },
   name: { flexShrink: 1 },
 });
