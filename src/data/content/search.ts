@@ -1,3 +1,4 @@
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
 import { CompiledQuery } from 'kysely';
 import type { EntryRef } from '@/schema/entry-key';
 import { foldWords } from '@/schema/fold';
@@ -22,22 +23,30 @@ export interface Hit extends EntryRef {
   description: string | null;
 }
 
-// One short range scan for each category, so the work does not grow with the pack.
+/** Starting a scan costs as much as reading some hundreds of rows, so most searches are quickest as a single one. */
+const ROWS_IN_ONE_SCAN = 6000;
+
+// Where that scan is cut short, each category left gets a short one of its own, so the work does not grow with the pack.
 const FIND = `
-  with recursive spans(first) as (
-    select 0
-    union all
-    select first + ${CATEGORY_SPAN} from spans where first + ${CATEGORY_SPAN} <= (select max(id) from searchKeys)
-  )
+  with recursive
+    head(ids, count, last) as materialized (
+      select json_group_array(rowid), count(*), max(rowid)
+      from (select rowid from search where search match ?1 limit ${ROWS_IN_ONE_SCAN})
+    ),
+    spans(first) as (
+      select last - last % ${CATEGORY_SPAN} from head where count = ${ROWS_IN_ONE_SCAN}
+      union all
+      select first + ${CATEGORY_SPAN} from spans where first + ${CATEGORY_SPAN} <= (select max(id) from searchKeys)
+    )
   select
     (select json_group_array(id) from searchKeys where foldedName = ?2) as exact,
-    '[' || group_concat((
+    '[' || concat_ws(',', (select ids from head), group_concat((
       select json_group_array(rowid) from (
         select rowid from search
         where search match ?1 and rowid >= first and rowid < first + ${CATEGORY_SPAN}
         limit ${ROWS_PER_CATEGORY}
       )
-    )) || ']' as matches
+    ))) || ']' as scans
   from spans`;
 
 const EXACT_NAME = 0;
@@ -53,23 +62,31 @@ export async function findHits(database: ContentDatabase, typed: string): Promis
   if (words.length === 0) return [];
   // Folding leaves only letters and digits, so nothing that was typed can be FTS syntax.
   const match = [...new Set(words.map(searchTerm))].map((term) => `"${term}"*`).join(' ');
-  const { rows } = await database.executeQuery<{ exact: string; matches: string }>(
+  const { rows } = await database.executeQuery<{ exact: string; scans: string }>(
     CompiledQuery.raw(FIND, [match, words.join(' ')]),
   );
-  const { exact = '[]', matches = '[]' } = rows[0] ?? {};
+  const { exact = '[]', scans = '[]' } = rows[0] ?? {};
 
   const groups = new Map<number, { best: number; ids: Set<number> }>();
-  const add = (id: number, quality: number): void => {
-    const categoryIndex = Math.floor(id / CATEGORY_SPAN);
-    const group = groups.get(categoryIndex);
-    if (!group) groups.set(categoryIndex, { best: quality, ids: new Set([id]) });
-    else if (group.ids.size <= MAX_HITS_PER_CATEGORY) group.ids.add(id);
+  const idsOf = (rowid: number, quality: number): Set<number> => {
+    const categoryIndex = Math.floor(rowid / CATEGORY_SPAN);
+    const group = groups.get(categoryIndex) ?? { best: quality, ids: new Set() };
+    groups.set(categoryIndex, group);
+    return group.ids;
   };
-  for (const id of JSON.parse(exact) as number[]) add(id, EXACT_NAME);
-  for (const rowids of JSON.parse(matches) as number[][]) {
-    for (const rowid of rowids) {
-      if (rowid % CATEGORY_SPAN < TEXT_ROW_OFFSET) add(rowid, IN_NAME);
-      else add(rowid - TEXT_ROW_OFFSET, IN_TEXT);
+  for (const id of JSON.parse(exact) as number[]) idsOf(id, EXACT_NAME).add(id);
+  for (const rowids of JSON.parse(scans) as number[][]) {
+    // Row ids rise, so a category's rows come together, names first.
+    for (let at = 0; at < rowids.length;) {
+      const opening = rowids[at] as number;
+      const firstText = opening - (opening % CATEGORY_SPAN) + TEXT_ROW_OFFSET;
+      const end = sortedIndex(rowids, firstText + TEXT_ROW_OFFSET);
+      const ids = idsOf(opening, opening < firstText ? IN_NAME : IN_TEXT);
+      for (; at < end && ids.size <= MAX_HITS_PER_CATEGORY; at++) {
+        const rowid = rowids[at] as number;
+        ids.add(rowid < firstText ? rowid : rowid - TEXT_ROW_OFFSET);
+      }
+      at = end;
     }
   }
   return [...groups]
