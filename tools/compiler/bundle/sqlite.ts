@@ -55,3 +55,12 @@ export function insertRows<Row extends object>(database: Database, table: string
     database.exec({ sql, bind: [json] });
   }
 }
+
+/** Every row of a table that holds no bytes. They cross as JSON, for the same reason as in `insertRows`. */
+export function selectRows(database: Database, table: string): object[] {
+  const columns = database.selectValues('SELECT name FROM pragma_table_info(?)', [table]).map(String);
+  const pairs = columns.map((column) => `'${column.replaceAll("'", "''")}', "${column.replaceAll('"', '""')}"`);
+  return database
+    .selectValues(`SELECT json_object(${pairs.join()}) FROM ${table}`)
+    .map((row) => JSON.parse(String(row)));
+}

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { tempFolder } from '@test/pack-source';
+import { tempFolder, writePackSource } from '@test/pack-source';
 import { beforeAll, expect, it } from 'vitest';
 import { buildPack } from '../build-pack';
 import { checkPack } from '../check-pack';
@@ -34,6 +34,19 @@ it('reads a bundle by its folder, its manifest or its zip, and names one that it
   expect(await readBundle(built.bundlePath)).toEqual(previous);
   expect(await readBundle(join(out, 'manifest.json'))).toEqual(previous);
   await expect(readBundle(import.meta.filename)).rejects.toThrow('cannot be read as a built pack');
+});
+
+it('finds no change in a source that has just been built, whatever order its lists are in', async () => {
+  const source = writePackSource({
+    'creatures.csv': 'id,number,name,elements,hp,atk,def,sp_atk,sp_def,spd,traits\nash,1,Ash,fire,1,1,1,1,1,1,shy|bold',
+    'traits.csv': 'id,name\nbold,Bold\nshy,Shy',
+    'entries/items.csv': 'id,name\nstall,Stall\nore,Ore\ngem,Gem',
+    'shop_stock.csv': 'shop,item\nstall,ore\nstall,gem',
+    'rewards.csv': 'entry,item\nstall,gem',
+    'drops.csv': 'table,item,group,weight\nbox,ore,a,1\nbox,gem,a,2',
+  });
+  const { bundlePath } = await buildPack(source, tempFolder());
+  expect((await checkPack(source, { previous: await readBundle(bundlePath) })).changes.tables).toEqual([]);
 });
 
 it('finds no change when markers are only put in another order', async () => {

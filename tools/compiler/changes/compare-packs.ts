@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '../collections';
 import { quote } from '../problems';
 import type { PackData } from './pack-data';
@@ -56,7 +56,7 @@ export function comparePacks(previous: PackData, next: PackData): PackChanges {
     const changes: TableChanges = {
       table,
       added: [...now.keys()].filter((id) => !old.has(id)),
-      changed: [...now.keys()].filter((id) => old.has(id) && !isEqual(old.get(id), now.get(id))),
+      changed: [...now.keys()].filter((id) => old.has(id) && !isDeepStrictEqual(old.get(id), now.get(id))),
       removed: [...old.keys()].filter((id) => !now.has(id)),
     };
     if (changes.added.length + changes.changed.length + changes.removed.length > 0) tables.push(changes);

@@ -5,7 +5,7 @@ import { BlobReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
 import { ROW_TABLES, type Documents } from '@/schema/content-tables';
 import { BUNDLE_SCHEMA_VERSION, CONTENT_DATABASE_FILE, MANIFEST_FILE, manifestSchema } from '@/schema/manifest';
 import type { MapLayer } from '@/schema/map';
-import { openDatabase } from '../bundle/sqlite';
+import { openDatabase, selectRows } from '../bundle/sqlite';
 import type { PackContent } from '../content/compile-content';
 import { messageOf } from '../problems';
 
@@ -49,9 +49,7 @@ async function readDatabase(bytes: Uint8Array): Promise<PackData> {
     const { maps, ...documents }: Documents = Object.fromEntries(
       stored.map(([name, json]) => [name, JSON.parse(String(json))]),
     );
-    const rows = Object.fromEntries(
-      ROW_TABLES.map((table) => [table, database.selectObjects(`SELECT * FROM ${table}`)]),
-    );
+    const rows = Object.fromEntries(ROW_TABLES.map((table) => [table, selectRows(database, table)]));
     return { documents, layers: maps, rows: rows as unknown as PackData['rows'] };
   } finally {
     database.close();

@@ -1,4 +1,6 @@
+import { sortBy } from 'es-toolkit/array';
 import { omit, pick } from 'es-toolkit/object';
+import type { EntryField } from '@/schema/content-tables';
 import { splitEntryKey, type EntryKey } from '@/schema/entry-key';
 import { isBuiltInCategory } from '../source/tables';
 import type { PackData } from './pack-data';
@@ -36,11 +38,14 @@ export function recordsOf({ documents, layers, rows }: PackData): PackRecords {
 
   for (const { key, name, description, icon, fields } of rows.entries) {
     // A link counts by its target, so that renaming an item does not change every page that mentions it.
-    const ownFields: unknown = JSON.parse(fields, (_, value) => value?.key ?? value);
+    const ownFields = (JSON.parse(fields) as EntryField[]).map((field) =>
+      'links' in field ? [field.label, ...field.links.map((link) => link.key)] : field,
+    );
     addToEntry(key, [name, description, icon, ownFields], name);
   }
   for (const { fromKey, toKey } of rows.links) addToEntry(fromKey, toKey);
-  for (const flow of rows.itemFlows) addToEntry(flow.entryKey, { ...flow });
+  // A bundle gives some tables back in another order than the source had.
+  for (const flow of sortBy(rows.itemFlows, ['kind', 'position'])) addToEntry(flow.entryKey, flow);
   for (const { forms, ...creature } of catalog.creatures) {
     add('creatures', creature.id, creature);
     addAll(
@@ -48,7 +53,8 @@ export function recordsOf({ documents, layers, rows }: PackData): PackRecords {
       forms.map((form) => ({ ...form, creature: creature.id })),
     );
   }
-  for (const row of [...rows.learnsets, ...rows.creatureTraits]) add('creatures', row.creatureId, { ...row });
+  for (const row of [...rows.learnsets, ...sortBy(rows.creatureTraits, ['position'])])
+    add('creatures', row.creatureId, row);
   addAll('pods', catching.pods);
   addAll('activities', catching.activities);
   addAll('eggs', eggs);
@@ -63,10 +69,7 @@ export function recordsOf({ documents, layers, rows }: PackData): PackRecords {
     'maps',
     layers.map((layer) => pick(layer, ['id', 'name', 'description', 'bounds', 'tileFolder', 'labels'])),
   );
-  addAll(
-    'markers',
-    rows.markers.map((marker) => ({ ...marker })),
-  );
-  for (const drop of rows.drops) add('drops', drop.tableId, { ...drop });
+  addAll('markers', rows.markers);
+  for (const drop of rows.drops) add('drops', drop.tableId, drop);
   return tables;
 }
