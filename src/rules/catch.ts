@@ -9,7 +9,7 @@ export const TARGET_CHANCE = 0.9;
 export const HP_PERCENT = { min: 1, max: 100 } as const;
 
 /** In table order, which also settles a tie for the worst factor. */
-export const FACTOR_NAMES = ['hp', 'gap', 'pod', 'activity'] as const;
+const FACTOR_NAMES = ['hp', 'gap', 'pod', 'activity'] as const;
 
 export type FactorName = (typeof FACTOR_NAMES)[number];
 

@@ -34,6 +34,7 @@ it('tells a wrong pack, a wrong command and a failure apart', () => {
   const source = writePackSource();
   expect(run('--help')).toEqual(ends(0, 'Exit codes'));
   expect(run('check', writePackSource({ 'elements.csv': null }))).toEqual(ends(1, 'elements.csv: error'));
+  for (const command of ['init', 'sample']) expect(run(command, source)).toEqual(ends(3, 'is not empty'));
   expect(run('build', source)).toEqual(ends(2, '--out'));
   expect(run('build', source, '--out', join(source, 'pack.json'))).toEqual(ends(3, 'pack.json'));
 });

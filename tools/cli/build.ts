@@ -1,14 +1,13 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { Command } from 'commander';
+import { formatBytes } from '@/rules/format-bytes';
 import { MANIFEST_FILE } from '@/schema/manifest';
 import { writePack } from '../compiler/build-pack';
 import { readBundle, type PackData } from '../compiler/changes/pack-data';
-import { formatBytes } from '../compiler/limits';
 import { messageOf } from '../compiler/problems';
 import { EXIT_CODES } from './exit-codes';
 import { withProgress } from './progress';
-import { checkAndReport, withReportOptions, type ReportOptions } from './report';
+import { checkAndReport, type ReportOptions } from './report';
 
 interface BuildOptions extends ReportOptions {
   out: string;
@@ -20,7 +19,7 @@ async function earlierBuild(out: string): Promise<PackData | undefined> {
   return readBundle(out).catch((error) => void console.error(`Changes are not listed. ${messageOf(error)}`));
 }
 
-async function build(folder: string, options: BuildOptions): Promise<void> {
+export async function build(folder: string, options: BuildOptions): Promise<void> {
   // Without a listener a signal would skip the 'exit' listener that deletes the half-made bundle.
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(EXIT_CODES.interrupted));
 
@@ -31,8 +30,3 @@ async function build(folder: string, options: BuildOptions): Promise<void> {
   const { manifest, bundlePath } = await withProgress(process.stderr, (show) => writePack(content, options.out, show));
   console.log(`Wrote ${bundlePath} (${formatBytes(manifest.sizeBytes)}) and ${join(options.out, MANIFEST_FILE)}.`);
 }
-
-export const buildCommand = withReportOptions(new Command('build'))
-  .description('compile a pack source into a bundle and its manifest')
-  .requiredOption('--out <dir>', 'the folder to write; an earlier build in it is the default for --previous')
-  .action(build);

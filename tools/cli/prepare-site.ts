@@ -1,17 +1,10 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Option } from 'commander';
 import { MANIFEST_FILE } from '@/schema/manifest';
-import { buildPack } from '../compiler/build-pack';
 import { formatProblem } from '../compiler/problems';
 import type { Site } from '../server/site';
 import { SAMPLE_PACK_FOLDER, WEB_APP_FOLDER } from '../workspace/folders';
-
-export const packOption = new Option(
-  '--pack <dir>',
-  'a pack source, or a folder that "build" wrote (default: the sample)',
-);
 
 function built(folder: string): string {
   if (!existsSync(folder)) throw new Error(`${folder} is missing. In a checkout, run "npm run build" first.`);
@@ -22,6 +15,8 @@ async function compileForThisRun(source: string): Promise<string> {
   const folder = mkdtempSync(join(tmpdir(), 'creature-reference-'));
   process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
   console.log(`Building ${source}…`);
+  // A pack that is built already should not wait for the compiler to load.
+  const { buildPack } = await import('../compiler/build-pack');
   const { problems } = await buildPack(source, folder);
   for (const problem of problems) console.error(formatProblem(problem));
   return folder;

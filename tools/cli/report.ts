@@ -1,4 +1,3 @@
-import type { Command } from 'commander';
 import { listIds, type PackChanges } from '../compiler/changes/compare-packs';
 import type { PackData } from '../compiler/changes/pack-data';
 import { checkPack } from '../compiler/check-pack';
@@ -11,14 +10,6 @@ import { withProgress } from './progress';
 export interface ReportOptions {
   previous?: string;
   strict?: boolean;
-}
-
-/** What `check` and `build` both take. */
-export function withReportOptions(command: Command): Command {
-  return command
-    .argument('<dir>', 'the folder that holds pack.json')
-    .option('--previous <path>', 'list the changes since this bundle: a zip, a manifest or a build folder')
-    .option('--strict', 'fail on warnings too');
 }
 
 function counted(count: number, one: string, many = `${one}s`): string {

@@ -1,4 +1,4 @@
-export const MEGABYTE = 1_000_000;
+const MEGABYTE = 1_000_000;
 
 /** Far beyond any real game, and there so that a wrong file is refused at once. docs/pack-format.md lists them. */
 export const LIMITS = {
@@ -24,10 +24,4 @@ export const LIMITS = {
 
 export function formatCount(count: number): string {
   return count.toLocaleString('en');
-}
-
-export function formatBytes(bytes: number): string {
-  return bytes < MEGABYTE
-    ? `${Math.ceil(bytes / 1000)} kB`
-    : `${(bytes / MEGABYTE).toLocaleString('en', { maximumFractionDigits: 1 })} MB`;
 }

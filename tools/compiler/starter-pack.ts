@@ -1,4 +1,4 @@
-import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
 import { foldWords } from '@/schema/fold';
 import { PACK_FILE } from './source/pack-json';
@@ -124,12 +124,8 @@ const IMAGES = {
   ),
 };
 
-/** Writes a small pack that uses every table. The folder must be new or empty, so that nothing is overwritten. */
+/** Writes a small pack that uses every table. */
 export async function writeStarterPack(folder: string): Promise<void> {
-  await mkdir(folder, { recursive: true });
-  if ((await readdir(folder)).some((name) => !name.startsWith('.'))) {
-    throw new Error(`${folder} is not empty. Name a new or empty folder.`);
-  }
   const id = foldWords(basename(resolve(folder))).join('-') || 'my-pack';
   const settings = {
     id,

@@ -1,4 +1,4 @@
-import { formatBytes } from './format-bytes';
+import { formatBytes } from '@/rules/format-bytes';
 
 const MESSAGES = {
   cancelled: () => 'Cancelled.',

@@ -7,7 +7,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useOpenPack } from '@/data/content/use-catalog';
-import { formatBytes } from '@/data/install/format-bytes';
 import { hasFault } from '@/data/install/install-error';
 import { gameDataBytes } from '@/data/install/install-folders';
 import {
@@ -20,6 +19,7 @@ import {
 } from '@/data/install/installer';
 import { usePersonalStore } from '@/data/personal/open-personal';
 import { databaseBytes } from '@/platform/sql-connection';
+import { formatBytes } from '@/rules/format-bytes';
 import type { Manifest } from '@/schema/manifest';
 import { Notice } from '@/ui/badge';
 import { Button } from '@/ui/button';

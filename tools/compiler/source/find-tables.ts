@@ -1,6 +1,7 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join, parse } from 'node:path';
-import { formatBytes, LIMITS } from '../limits';
+import { formatBytes } from '@/rules/format-bytes';
+import { LIMITS } from '../limits';
 import { formatPlace, messageOf, quote, type Place, type ProblemLog } from '../problems';
 import { decodeText } from './decode-text';
 import { findHeader, parseDelimited, type Grid } from './grid';
@@ -15,7 +16,6 @@ import {
   type TableFormat,
   type TableName,
 } from './tables';
-import { parseWorkbook } from './workbook';
 
 /** A table that is there but could not be read has no grid. */
 export interface FoundTables {
@@ -89,12 +89,14 @@ export async function findTables(
     const target = targetOf(name, isInEntries);
     if (extension === '.xlsx') {
       const bytes = await readTableFile(folder, file, log);
+      // Most packs have no workbook, and need not wait for its libraries.
+      const { parseWorkbook } = await import('./workbook');
       const grids = bytes && (await parseWorkbook(bytes, file, log));
       found.hasUnreadableWorkbook ||= !grids;
       addSheets(grids ?? [], name, isInEntries);
     } else if (DELIMITED.includes(extension) && target && !(extension === '.txt' && isInEntries)) {
       const bytes = await readTableFile(folder, file, log);
-      const text = bytes && decodeText(bytes, settings?.encoding, { file }, log);
+      const text = bytes && decodeText(bytes, { file }, log, settings?.encoding);
       add(target, { file }, text === undefined ? undefined : parseDelimited(text, formatOf(target), { file }, log));
     } else if (DELIMITED.includes(extension) && extension !== '.txt') {
       skip(name, { file });

@@ -49,10 +49,10 @@ export function findHeader(rows: Cell[][], keys: string[]): { index: number; sco
 /** The delimiter is the one that brings out the format's headers, which a title or decimal commas cannot confuse. */
 export function parseDelimited(text: string, format: TableFormat, place: Place, log: ProblemLog): Grid | undefined {
   if (/^.{0,20}\0/s.test(text)) return log.error(place, 'This is not CSV text. Save it as "CSV UTF-8".');
-  const top = text.slice(0, 100_000).replaceAll('"', '');
+  const top = text.slice(0, 100_000).split(/\r\n?|\n/, HEADER_SEARCH_ROWS);
   const dialect = maxBy(DIALECTS, ({ delimiter }) => {
-    return findHeader(parse(top, { ...CSV_OPTIONS, delimiter, to: HEADER_SEARCH_ROWS }), Object.keys(format.columns))
-      .score;
+    const rows = top.map((line) => line.replaceAll('"', '').split(delimiter));
+    return findHeader(rows, Object.keys(format.columns)).score;
   });
   const maxLines = LIMITS.rows + HEADER_SEARCH_ROWS;
   try {

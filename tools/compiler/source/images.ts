@@ -5,7 +5,8 @@ import { dirname, join, posix, relative, resolve, win32 } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import pMap from 'p-map';
 import sharp from 'sharp';
-import { formatBytes, formatCount, LIMITS } from '../limits';
+import { formatBytes } from '@/rules/format-bytes';
+import { formatCount, LIMITS } from '../limits';
 import { messageOf, quote, type Place, type ProblemLog } from '../problems';
 import { didYouMean, nearest } from './spelling';
 

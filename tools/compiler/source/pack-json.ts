@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import { normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { en } from 'zod/locales';
 import * as z from 'zod/mini';
+import { formatBytes } from '@/rules/format-bytes';
 import { DEFAULT_RULES, DEFAULT_STAT_LABELS, type Range } from '@/schema/pack-rules';
-import { formatBytes, LIMITS } from '../limits';
+import { LIMITS } from '../limits';
 import { messageOf, quote, type ProblemLog } from '../problems';
 import { decodeText } from './decode-text';
 import { didYouMean, nearest } from './spelling';
@@ -130,7 +131,9 @@ export async function readPackJson(folder: string, log: ProblemLog): Promise<Pac
 
   let json: unknown;
   try {
-    json = JSON.parse(decodeText(await readFile(path), undefined, place, log));
+    const text = decodeText(await readFile(path), place, log);
+    if (text === undefined) return undefined;
+    json = JSON.parse(text);
   } catch (error) {
     return log.error(place, `This is not valid JSON: ${messageOf(error)}`);
   }

@@ -97,23 +97,27 @@ describe('a table gives the same content when it is saved with', () => {
     });
   });
 
-  it('the Windows encoding, which it says', async () => {
+  it('the Windows encoding, once pack.json names it as the error asks', async () => {
     const bytes = Buffer.from(CLEAN.replace('–', '\x96').replace('€', '\x80'), 'latin1');
     expect(await read({ 'creatures.csv': bytes })).toEqual({
+      data: undefined,
+      messages: [expect.stringMatching(/not UTF-8 text, at .*Caf\ufffd.*"encoding": "windows-1252"/)],
+    });
+    expect(await read({ 'creatures.csv': bytes, 'pack.json': packJson({ encoding: 'windows-1252' }) })).toEqual({
       data: expected,
-      messages: [expect.stringContaining('was read as Windows-1252, which gives "Café"')],
+      messages: [],
     });
   });
 });
 
-it('reads the encoding that pack.json names', async () => {
+it('reads the encoding that pack.json names, except in a file with a byte order mark', async () => {
   const traits = Buffer.concat([Buffer.from('id,name\nfire,'), Buffer.from([0xce, 0xe3, 0xee, 0xed, 0xfc])]);
   const { data } = await read({
     'pack.json': packJson({ encoding: 'Windows-1251' }),
-    'creatures.csv': CLEAN,
+    'creatures.csv': `\ufeff${CLEAN}`,
     'traits.csv': traits,
   });
-  expect(data.entries.at(-1).name).toBe('Огонь');
+  expect(data.entries.map(({ name }) => name)).toEqual(['Café', 'Jötunn', 'Огонь']);
 });
 
 describe('a workbook', () => {
@@ -188,7 +192,7 @@ describe('a workbook', () => {
     const { messages } = await read({
       'game.xlsx': zipSync({ 'sheet.xml': new Uint8Array(60_000_000) }, { level: 1 }),
     });
-    expect(messages).toEqual([expect.stringContaining('It is 60 MB unzipped, over the limit of 50 MB.')]);
+    expect(messages).toEqual([expect.stringContaining('It is 60.0 MB unzipped, over the limit of 50.0 MB.')]);
   });
 });
 

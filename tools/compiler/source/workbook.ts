@@ -2,7 +2,8 @@ import type { convertBinary } from '@borgar/xlsx-convert';
 import { Uint8ArrayReader, ZipReader } from '@zip.js/zip.js';
 import { range, sumBy } from 'es-toolkit/math';
 import { format, getFormatDateInfo, isDateFormat } from 'numfmt';
-import { formatBytes, LIMITS } from '../limits';
+import { formatBytes } from '@/rules/format-bytes';
+import { LIMITS } from '../limits';
 import { messageOf, type ProblemLog } from '../problems';
 import { cleanText, SheetNumber, UNCALCULATED, type Cell } from './cell';
 import type { Grid } from './grid';
@@ -23,7 +24,7 @@ export async function parseWorkbook(bytes: Buffer, file: string, log: ProblemLog
       const excess = `${formatBytes(size)} unzipped, over the limit of ${formatBytes(LIMITS.workbookBytes)}`;
       return log.error({ file }, `It is ${excess}. Save its largest sheets as CSV files, which may be larger.`);
     }
-    // Its CommonJS entry does not load, and most packs never need it.
+    // Its CommonJS entry does not load.
     const converter = await import('@borgar/xlsx-convert');
     const workbook = await converter.convertBinary(bytes, file, { imageCallback: () => '' });
     return workbook.sheets
