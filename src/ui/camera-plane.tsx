@@ -16,6 +16,7 @@ export interface CameraPlaneProps {
 /** Moves and scales its children with the camera. Its top left corner is the image's. */
 export function CameraPlane({ live, pixelsPerPoint = 1, size, children }: CameraPlaneProps): ReactNode {
   const follow = useAnimatedStyle(() => {
+    'worklet';
     const { x, y, scale } = readCamera(live);
     return { transform: [{ translateX: x }, { translateY: y }, { scale: scale * pixelsPerPoint }] };
   });

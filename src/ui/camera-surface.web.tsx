@@ -70,6 +70,8 @@ function followPointers(element: HTMLElement, props: () => contract.CameraSurfac
     if (!last) return;
     if (touch === 'tap' && apart(last, pointOf(event)) >= DRAG_POINTS) become('drag');
     if (touch !== 'drag') return;
+    // React would look for handlers on each of these.
+    event.stopPropagation();
     const { stage, live } = props();
     const before = gripOf(fingers);
     const after = gripOf(fingers.set(event.pointerId, pointOf(event)));
@@ -123,7 +125,7 @@ function followPointers(element: HTMLElement, props: () => contract.CameraSurfac
   element.addEventListener('pointerdown', onDown, { signal });
   element.addEventListener('click', onClick, { signal, capture: true });
   element.addEventListener('contextmenu', (event) => fingers.size > 0 && event.preventDefault(), { signal });
-  window.addEventListener('pointermove', onMove, { signal });
+  window.addEventListener('pointermove', onMove, { signal, capture: true });
   window.addEventListener('pointerup', onUp, { signal });
   window.addEventListener('pointercancel', onUp, { signal });
   return () => {

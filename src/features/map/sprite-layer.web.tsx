@@ -1,17 +1,24 @@
-import { memoize } from 'es-toolkit/function';
-import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
-import { type Camera, pixelToView } from '@/rules/map-camera';
-import { readCamera, useCameraWatch } from '@/ui/live-camera';
+import { debounce, memoize } from 'es-toolkit/function';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { type Camera, pixelToView, type Size } from '@/rules/map-camera';
+import { type LiveCamera, readCamera, useCameraWatch } from '@/ui/live-camera';
 import { DISPLAY_FONT, mapColors } from '@/ui/theme';
 import type { Picture } from './pictures';
 import type * as contract from './sprite-layer';
 import type { Sprite, SpriteText } from './sprites';
 import { serialiseCamera } from './use-camera';
 
-// A browser has no UI thread to move views on, and restyling a hundred elements costs a frame. One canvas does not.
+// A browser has no UI thread to move views on, so the sprites share one canvas. Without a GPU even that takes most of
+// a frame to paint, so between paints the canvas is only shifted and stretched.
 
 /** More is not seen on marks this small, and every frame would pay for it. */
 const DENSITY = Math.min(Math.ceil(devicePixelRatio), 2);
+/** In points, beyond each edge of the view. It is how far the canvas can shift before it must be painted again. */
+const MARGIN = 24;
+/** A change of size that passes unseen in the middle of a zoom. */
+const MAX_STRETCH = 0.06;
+/** This long after the last move, the canvas is made sharp. */
+const SETTLE_MILLISECONDS = 120;
 /** How far a picture and a label reach from their middle, in points. */
 const REACH = { picture: 24, label: 120 };
 
@@ -61,25 +68,68 @@ function paint(canvas: HTMLCanvasElement, sprites: readonly Sprite[], camera: Ca
   }
 }
 
+class Painter {
+  private canvas: HTMLCanvasElement | null = null;
+  private sprites: readonly Sprite[] = [];
+  private painted: Camera | null = null;
+  private waiting = false;
+
+  constructor(private readonly live: LiveCamera) {}
+
+  show(canvas: HTMLCanvasElement | null, sprites: readonly Sprite[]): void {
+    this.canvas = canvas;
+    this.sprites = sprites;
+    this.paintSoon();
+  }
+
+  readonly paintSoon = (): void => {
+    if (this.waiting) return;
+    this.waiting = true;
+    requestAnimationFrame(() => {
+      this.waiting = false;
+      this.settle.cancel();
+      if (!this.canvas) return;
+      this.painted = readCamera(this.live);
+      this.canvas.style.transform = '';
+      paint(this.canvas, this.sprites, this.painted);
+    });
+  };
+
+  private readonly settle = debounce(this.paintSoon, SETTLE_MILLISECONDS);
+
+  readonly follow = (): void => {
+    if (!this.canvas || !this.painted) return;
+    const camera = readCamera(this.live);
+    const stretch = camera.scale / this.painted.scale;
+    const x = camera.x - this.painted.x * stretch;
+    const y = camera.y - this.painted.y * stretch;
+    this.canvas.style.transform = `translate(${x}px, ${y}px) scale(${stretch})`;
+    if (Math.max(Math.abs(x), Math.abs(y)) > MARGIN || Math.abs(stretch - 1) > MAX_STRETCH) this.paintSoon();
+    else this.settle();
+  };
+}
+
+const withMargin = ({ width, height }: Size): Size => ({
+  width: Math.round(width) + 2 * MARGIN,
+  height: Math.round(height) + 2 * MARGIN,
+});
+
 export const SpriteLayer: typeof contract.SpriteLayer = ({ sprites, live, view }) => {
   const canvas = useRef<HTMLCanvasElement>(null);
-  const latest = useRef(sprites);
-  const repaint = useCallback(() => {
-    if (canvas.current) paint(canvas.current, latest.current, readCamera(live));
-  }, [live]);
-  useLayoutEffect(() => {
-    latest.current = sprites;
-    repaint();
-  }, [sprites, view, repaint]);
+  const [painter] = useState(() => new Painter(live));
+  useLayoutEffect(() => painter.show(canvas.current, sprites), [painter, sprites, view]);
   // Unlike other text, a canvas is not drawn again when its font arrives.
-  useEffect(() => void document.fonts.ready.then(repaint), [repaint]);
-  useCameraWatch(live, serialiseCamera, repaint);
+  useEffect(() => {
+    if (document.fonts.status === 'loading') void document.fonts.ready.then(painter.paintSoon);
+  }, [painter]);
+  useCameraWatch(live, serialiseCamera, painter.follow);
+  const size = withMargin(view);
   return (
     <canvas
       ref={canvas}
-      width={Math.round(view.width * DENSITY)}
-      height={Math.round(view.height * DENSITY)}
-      style={{ position: 'absolute', width: '100%', height: '100%' }}
+      width={size.width * DENSITY}
+      height={size.height * DENSITY}
+      style={{ position: 'absolute', left: -MARGIN, top: -MARGIN, ...size, willChange: 'transform' }}
     />
   );
 };
