@@ -94,9 +94,11 @@ function Shortfall({ plan, yields, layerId }: { plan: RoutePlan; yields: Yields;
   const layers = useDocument('maps') ?? [];
   const reasonFor = (key: EntryKey): string => {
     const having = layers.filter(({ id }) => yields.layerIds.get(key)?.has(id));
+    const others = having.flatMap(({ id, name }) => (id === layerId ? [] : name));
     if (having.length === 0) return 'No marker drops it.';
-    if (!having.some(({ id }) => id === layerId)) return `It drops in ${having.map(({ name }) => name).join(' and ')}.`;
-    return `Too few markers are left here, or it takes over ${MAX_NEEDS_STOPS} stops.`;
+    if (others.length === having.length) return `It drops in ${others.join(' and ')}.`;
+    const tooFew = `Too few markers are left here, or it takes over ${MAX_NEEDS_STOPS} stops.`;
+    return others.length === 0 ? tooFew : `${tooFew} It also drops in ${others.join(' and ')}.`;
   };
   if (plan.shortfall.size === 0)
     return <Notice kind="good" label="These stops are expected to cover all your needs." />;
