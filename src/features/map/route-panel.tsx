@@ -1,3 +1,4 @@
+import { union, without } from 'es-toolkit/array';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -67,7 +68,7 @@ interface RoutePanelProps {
   onStep: (point: Point) => void;
 }
 
-export function RoutePanel({ index, route: { saved, stops, current }, onStep }: RoutePanelProps): ReactNode {
+export function RoutePanel({ index, route: { saved, stops, current, previous }, onStep }: RoutePanelProps): ReactNode {
   const [, setRoute] = usePreference(routePreference);
   const setDone = useSetMarkersDone();
   const stop = stops[current];
@@ -85,14 +86,16 @@ export function RoutePanel({ index, route: { saved, stops, current }, onStep }: 
     if (current > saved.passed) setRoute((latest) => latest && { ...latest, passed: current });
   }, [current, saved.passed, setRoute]);
 
-  const pass = (passed: number): void => setRoute((latest) => latest && { ...latest, passed });
+  const skip = (): void => setRoute((latest) => latest && { ...latest, passed: current + 1 });
   const tick = (id: string): void => {
     setDone([id], true);
-    pass(current + 1);
+    setRoute((latest) => latest && { ...latest, passed: current + 1, tickedIds: union(latest.tickedIds ?? [], [id]) });
   };
   const stepBack = (): void => {
-    setDone(saved.markerIds.slice(current - 1, current), false);
-    pass(current - 1);
+    if (previous === null) return;
+    const id = saved.markerIds[previous]!;
+    if (saved.tickedIds?.includes(id)) setDone([id], false);
+    setRoute((latest) => latest && { ...latest, passed: previous, tickedIds: without(latest.tickedIds ?? [], id) });
   };
   const end = (): void => {
     setRoute(null);
@@ -110,8 +113,14 @@ export function RoutePanel({ index, route: { saved, stops, current }, onStep }: 
     >
       {stop && <Text>{describeLeg(index, stop.leg)}</Text>}
       <Row wrap>
-        <IconButton label="Undo last stop" icon={Undo2} kind="secondary" disabled={current === 0} onPress={stepBack} />
-        {!finished && <Button label="Skip" icon={SkipForward} onPress={() => pass(current + 1)} />}
+        <IconButton
+          label="Undo last stop"
+          icon={Undo2}
+          kind="secondary"
+          disabled={previous === null}
+          onPress={stepBack}
+        />
+        {!finished && <Button label="Skip" icon={SkipForward} onPress={skip} />}
         {marker && (
           <Button
             label="Done, next"

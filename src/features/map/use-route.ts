@@ -11,6 +11,8 @@ export interface ActiveRoute {
   stops: ({ position: number; leg: Leg } | null)[];
   /** The stop to go to next, or the number of stops once all are behind. */
   current: number;
+  /** The stop that a step back returns to. One that the player ticked by hand stays behind. */
+  previous: number | null;
   drawing: MapRoute;
 }
 
@@ -31,6 +33,10 @@ export function useRoute({ index, done }: LayerMarkers): ActiveRoute | null {
     if (!onLayer) return null;
     const next = stops.findIndex((stop, order) => order >= onLayer.passed && !(stop && done[stop.position]));
     const current = next < 0 ? stops.length : next;
+    const ticked = new Set(onLayer.tickedIds);
+    const reopenable = stops
+      .slice(0, current)
+      .flatMap((stop, order) => (stop && done[stop.position] && !ticked.has(index.idAt(stop.position)) ? [] : order));
     const legs = stops.slice(current).flatMap((stop, ahead): MapRoute['legs'] => {
       if (!stop) return [];
       const { from, via, to } = stop.leg;
@@ -49,6 +55,6 @@ export function useRoute({ index, done }: LayerMarkers): ActiveRoute | null {
           }
         : [],
     );
-    return { saved: onLayer, stops, current, drawing: { legs, stops: marks } };
+    return { saved: onLayer, stops, current, previous: reopenable.at(-1) ?? null, drawing: { legs, stops: marks } };
   }, [onLayer, stops, index, done]);
 }

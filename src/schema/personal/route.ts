@@ -9,6 +9,8 @@ const route = z.object({
   markerIds: z.array(z.string()),
   /** How many stops the player has passed. */
   passed: z.int().check(z.gte(0)),
+  /** The markers that stepping through the route ticked. Stepping back unticks only these. */
+  tickedIds: z.optional(z.array(z.string())),
 });
 
 export type SavedRoute = z.infer<typeof route>;
