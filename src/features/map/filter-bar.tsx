@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit/array';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
@@ -19,7 +19,7 @@ export interface FilterProps {
 }
 
 /** A toggle for each type that the layer has, with how many of its markers there are to show. */
-export const FilterBar = memo(function FilterBar({ markers, settings, change }: FilterProps): ReactNode {
+export function FilterBar({ markers, settings, change }: FilterProps): ReactNode {
   const { search, hideDone } = settings;
   const { hiddenTypes } = search ?? settings;
   const types = MARKER_TYPES.filter((type) => markers.byType.has(type));
@@ -46,6 +46,6 @@ export const FilterBar = memo(function FilterBar({ markers, settings, change }: 
       </ChipStrip>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ bar: { paddingHorizontal: space.lg, paddingBottom: space.xs } });

@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { sumBy } from 'es-toolkit/math';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { layerDropsQuery } from '@/data/content/map';
 import { useContent } from '@/data/content/use-content';
+import { LongList } from '@/platform/long-list';
 import { countNames } from '@/rules/marker-filter';
 import type { MarkerIndex } from '@/rules/marker-index';
 import type { EntryRef } from '@/schema/entry-key';
@@ -63,6 +63,7 @@ export function FindSheet({ index, onPick, onClose }: FindSheetProps): ReactNode
     const together = { text, name: `All named “${text}”`, count: sumBy(named, ({ count }) => count) };
     return [...(named !== names && named.length > 1 ? [together] : []), ...named, ...dropped];
   }, [typed, names, named, dropped]);
+  const listed = useDeferredValue(finds);
   const pick = (find: Find): void => {
     onClose();
     onPick(targetOf(find));
@@ -78,15 +79,11 @@ export function FindSheet({ index, onPick, onClose }: FindSheetProps): ReactNode
           autoFocus
         />
       </View>
-      <FlashList
-        data={finds}
-        keyExtractor={(find) => JSON.stringify(targetOf(find))}
-        renderItem={({ item }) => <FindRow find={item} onPress={() => pick(item)} />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          drops && <EmptyState icon={SearchX} title="No results" message="Try another word, or another map." />
-        }
+      <LongList
+        items={listed}
+        keyOf={(find) => JSON.stringify(targetOf(find))}
+        renderItem={(item) => <FindRow find={item} onPress={() => pick(item)} />}
+        empty={drops && <EmptyState icon={SearchX} title="No results" message="Try another word, or another map." />}
       />
     </Sheet>
   );

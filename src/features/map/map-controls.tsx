@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { entryRefsQuery } from '@/data/content/entries';
 import { useCatalog } from '@/data/content/use-catalog';
 import { useContent } from '@/data/content/use-content';
-import type { Point } from '@/schema/map-index';
+import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
 import type { MapTarget } from '@/schema/personal/map';
 import { Button, IconButton } from '@/ui/button';
 import { REMOVED_IN_UPDATE } from '@/ui/entry-link';
@@ -18,6 +18,8 @@ import { Text } from '@/ui/text';
 import { FLOATING_SHADOW, radius, space } from '@/ui/theme';
 import type { FilterProps } from './filter-bar';
 import { formatPoint, formatProgress } from './marker-text';
+import type { SetSheet } from './use-open-sheet';
+import { useViewMiddle } from './use-view-middle';
 
 function ActiveFilter({ name, onClear }: { name: string; onClear: () => void }): ReactNode {
   return <Button label={name} aria-label={`Clear filter: ${name}`} icon={X} onPress={onClear} style={styles.active} />;
@@ -30,63 +32,68 @@ function SearchFilter({ target, onClear }: { target: MapTarget; onClear: () => v
   return name !== undefined && <ActiveFilter name={name} onClear={onClear} />;
 }
 
-interface MapControlsProps extends FilterProps {
-  /** The in-game coordinates in the middle of the map. */
-  middle: Point;
-  panelOpen: boolean;
-  onOpen: (sheet: 'layers' | 'progress') => void;
-  onAddPin: () => void;
-  onZoom: (factor: number) => void;
-  /** The list, which takes the place of the map's own buttons. */
-  children: ReactNode;
-}
-
-/** What floats over the map. It fills the room that a panel leaves, and lets touches through. */
-export function MapControls({ markers, settings, change, panelOpen, onOpen, ...props }: MapControlsProps): ReactNode {
+/** The layer, the progress and the filters in force, along the top of the map or the list. */
+export function MapChoices({ markers, settings, change, setSheet }: FilterProps & { setSheet: SetSheet }): ReactNode {
   const { search, regionId, asList } = settings;
   const { regionById } = useCatalog();
   const { layer } = markers.index;
   const total = markers.matching.length;
   const progress = formatProgress({ done: total - markers.remaining.length, total });
-  const addPin = <IconButton label="Add pin" icon={Flag} onPress={props.onAddPin} style={styles.floating} />;
   return (
-    <View style={[styles.controls, styles.seeThrough]}>
-      <View style={[styles.top, styles.seeThrough]}>
-        <Button
-          label={layer.name}
-          aria-label={`Map: ${layer.name}`}
-          icon={Layers}
-          onPress={() => onOpen('layers')}
-          style={styles.floating}
-        />
-        <Button
-          label={progress}
-          aria-label={`Progress: ${progress} done`}
-          icon={ListChecks}
-          onPress={() => onOpen('progress')}
-          style={styles.floating}
-        />
-        {asList && addPin}
-        {search && <SearchFilter target={search.target} onClear={() => change({ search: null })} />}
-        {regionId !== null && (
-          <ActiveFilter
-            name={regionById.get(regionId)?.name ?? REMOVED_IN_UPDATE}
-            onClear={() => change({ regionId: null })}
-          />
-        )}
-      </View>
-      {props.children || (
-        <View style={[styles.bottom, styles.seeThrough]}>
-          <Text variant="label" testID="map position" style={styles.position}>
-            {markers.complete && markers.shown.length === 0 ? 'No markers to show' : formatPoint(props.middle)}
-          </Text>
-          <View style={[styles.buttons, styles.seeThrough]}>
-            {!panelOpen && addPin}
-            <IconButton label="Zoom in" icon={Plus} onPress={() => props.onZoom(2)} style={styles.floating} />
-            <IconButton label="Zoom out" icon={Minus} onPress={() => props.onZoom(0.5)} style={styles.floating} />
-          </View>
-        </View>
+    <View style={[styles.top, styles.seeThrough]}>
+      <Button
+        label={layer.name}
+        aria-label={`Map: ${layer.name}`}
+        icon={Layers}
+        onPress={() => setSheet({ kind: 'layers' })}
+        style={styles.floating}
+      />
+      <Button
+        label={progress}
+        aria-label={`Progress: ${progress} done`}
+        icon={ListChecks}
+        onPress={() => setSheet({ kind: 'progress' })}
+        style={styles.floating}
+      />
+      {asList && (
+        <IconButton label="Add pin" icon={Flag} onPress={() => setSheet({ kind: 'pin' })} style={styles.floating} />
       )}
+      {search && <SearchFilter target={search.target} onClear={() => change({ search: null })} />}
+      {regionId !== null && (
+        <ActiveFilter
+          name={regionById.get(regionId)?.name ?? REMOVED_IN_UPDATE}
+          onClear={() => change({ regionId: null })}
+        />
+      )}
+    </View>
+  );
+}
+
+function Position({ markers }: { markers: LayerMarkers }): ReactNode {
+  const middle = useViewMiddle(markers.index.layer);
+  return (
+    <Text variant="label" testID="map position" style={styles.position}>
+      {markers.complete && markers.shown.length === 0 ? 'No markers to show' : formatPoint(middle)}
+    </Text>
+  );
+}
+
+interface MapButtonsProps {
+  markers: LayerMarkers;
+  onAddPin: () => void;
+  onZoom: (factor: number) => void;
+}
+
+/** Along the bottom of the map. */
+export function MapButtons({ markers, onAddPin, onZoom }: MapButtonsProps): ReactNode {
+  return (
+    <View style={[styles.bottom, styles.seeThrough]}>
+      <Position markers={markers} />
+      <View style={[styles.buttons, styles.seeThrough]}>
+        <IconButton label="Add pin" icon={Flag} onPress={onAddPin} style={styles.floating} />
+        <IconButton label="Zoom in" icon={Plus} onPress={() => onZoom(2)} style={styles.floating} />
+        <IconButton label="Zoom out" icon={Minus} onPress={() => onZoom(0.5)} style={styles.floating} />
+      </View>
     </View>
   );
 }
@@ -95,7 +102,6 @@ const floating = { boxShadow: FLOATING_SHADOW, pointerEvents: 'auto' } as const;
 
 const styles = StyleSheet.create(({ colors }) => ({
   seeThrough: { pointerEvents: 'box-none' },
-  controls: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
   top: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.md, paddingBottom: space.sm },
   bottom: {
     flexDirection: 'row',

@@ -1,6 +1,18 @@
-import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { View, type ViewInstance } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useOpenPack } from '@/data/content/use-catalog';
+import { useRecords, useRecordWriter } from '@/data/personal/use-records';
+import { usePackImageUri } from '@/platform/pack-image';
 import { useDesktopInput } from '@/platform/use-desktop-input';
 import { panBy } from '@/rules/camera-moves';
 import {
@@ -22,9 +34,9 @@ import {
   zoomIntoBox,
 } from '@/rules/map-camera';
 import { boxAroundMarkers } from '@/rules/marker-filter';
-import type { MapLayer } from '@/schema/map';
+import { type MapLayer, tilePath } from '@/schema/map';
 import { type Point, toGame, toPixel } from '@/schema/map-index';
-import type { MapPosition } from '@/schema/personal/map';
+import { mapPositionRecords } from '@/schema/personal/map';
 import { CameraSurface } from '@/ui/camera-surface';
 import { glideCamera, jumpCamera, readCamera, useLiveCamera } from '@/ui/live-camera';
 import { useLatest } from '@/ui/use-latest';
@@ -45,15 +57,14 @@ export interface MapViewHandle {
 
 interface MapViewProps {
   ref: Ref<MapViewHandle>;
-  /** Must keep its identity while nothing in it changes. */
   scene: Scene;
-  /** Where the camera starts. */
-  position: MapPosition | undefined;
+  /** Every tap is then reported, with no target. */
+  choosingSpot: boolean;
   /** Followed once, after which `onRequestFollowed` should withdraw it. */
   request: CameraRequest | null;
   onRequestFollowed: () => void;
-  /** `byPlayer` is false when only a request moved it. */
-  onRest: (position: MapPosition, byPlayer: boolean) => void;
+  /** The camera has come to rest somewhere that no request asked for. */
+  onMoved: () => void;
   /** With the in-game coordinates of the tap. A cluster is reported only when zooming in would not split it. */
   onTap: (target: SpriteTarget | null, point: Point) => void;
   onLongPress: (point: Point) => void;
@@ -73,14 +84,17 @@ function cameraFor(request: CameraRequest, layer: MapLayer, stage: Stage, curren
 }
 
 function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): ReactNode {
-  const { scene, request } = props;
+  const { request } = props;
+  const scene = useDeferredValue(props.scene);
   const { index } = scene.markers;
   const { layer } = index;
   const wide = useWideWindow();
   const stage = useMemo(() => stageFor(layer, view), [layer, view]);
+  const saved = useRecords(mapPositionRecords).get(layer.id);
+  const positions = useRecordWriter(mapPositionRecords);
   const [initial] = useState(() => {
-    const saved = cameraFromPosition(layer, stage, props.position);
-    return request ? cameraFor(request, layer, stage, saved, wide) : saved;
+    const camera = cameraFromPosition(layer, stage, saved);
+    return request ? cameraFor(request, layer, stage, camera, wide) : camera;
   });
   const live = useLiveCamera(initial);
   const cells = useCellWindow(stage, live, initial);
@@ -93,7 +107,8 @@ function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): React
     const requested = goal.current?.byPlayer === false ? goal.current.camera : null;
     const byPlayer = !requested || Math.hypot(requested.x - camera.x, requested.y - camera.y) > 1;
     goal.current = null;
-    props.onRest(positionFromCamera(layer, camera), byPlayer);
+    void positions.put(layer.id, positionFromCamera(layer, camera));
+    if (byPlayer) props.onMoved();
   };
   useCameraRest(live, initial, onRest);
   const latest = useLatest({ ...props, sprites });
@@ -103,9 +118,9 @@ function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): React
     const camera = cameraFor(request, layer, stage, readCamera(live), wide);
     goal.current = { camera, byPlayer: false };
     glideCamera(live, camera);
-    latest.current.onRest(positionFromCamera(layer, camera), false);
+    void positions.put(layer.id, positionFromCamera(layer, camera));
     latest.current.onRequestFollowed();
-  }, [request, layer, stage, live, wide, latest]);
+  }, [request, layer, stage, live, wide, positions, latest]);
 
   const commands = useMemo(() => {
     const glide = (next: (from: Camera) => Camera): void => {
@@ -116,7 +131,8 @@ function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): React
     const onTap = (point: Point): void => {
       const camera = readCamera(live);
       const pixel = viewToPixel(camera, point);
-      const target = spriteAt(latest.current.sprites, pixel, camera.scale)?.target ?? null;
+      const reachable = latest.current.choosingSpot ? [] : latest.current.sprites;
+      const target = spriteAt(reachable, pixel, camera.scale)?.target ?? null;
       const box = target?.kind === 'cluster' && boxAroundMarkers(index, target.members);
       const closer = box && zoomIntoBox(layer, stage, camera, box);
       if (closer) glide(() => closer);
@@ -160,9 +176,11 @@ function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): React
   );
 }
 
-/** The tiles, markers and gestures of one layer. Give it the layer's id as its key. */
+/** The tiles, markers and gestures of one layer. It keeps the player's place on it. Give it the layer's id as its key. */
 export function MapView(props: MapViewProps): ReactNode {
   const [view, setView] = useState<Size | null>(null);
+  // Every view needs the overview, so it is fetched while the frame is being measured.
+  usePackImageUri(useOpenPack().folder, tilePath(props.scene.markers.index.layer, 0, 0, 0));
   return (
     <View
       testID="map frame"

@@ -1,17 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
 import { useDocument } from '@/data/content/use-content';
 import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
 import { useRecords } from '@/data/personal/use-records';
+import { LongList } from '@/platform/long-list';
 import { nearestMarkers } from '@/rules/marker-filter';
-import type { Point } from '@/schema/map-index';
 import { type MapPin, mapPinRecords } from '@/schema/personal/map';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -23,7 +22,9 @@ import { contentWidth, space } from '@/ui/theme';
 import { describeMarker, formatPoint } from './marker-text';
 import { MarkerIcon } from './pictures';
 import { useDeletePin } from './pins';
+import type { MapActions } from './use-map-state';
 import { useTick } from './use-tick';
+import { useViewMiddle } from './use-view-middle';
 
 const PAGE_SIZE = 100;
 
@@ -32,15 +33,14 @@ type Line = number | [id: string, pin: MapPin];
 
 interface MarkerListProps {
   markers: LayerMarkers;
-  /** The in-game coordinates that the list starts from. */
-  from: Point;
-  onOpenMarker: (position: number) => void;
-  onOpenPin: (id: string, pin: MapPin) => void;
+  actions: MapActions;
 }
 
 /** The player's pins, then the filtered markers, nearest first: the map's jobs without sight or a pointer. */
-export function MarkerList({ markers, from: { x, y }, onOpenMarker, onOpenPin }: MarkerListProps): ReactNode {
+export function MarkerList({ actions, ...props }: MarkerListProps): ReactNode {
+  const markers = useDeferredValue(props.markers);
   const { index, shown, done } = markers;
+  const { x, y } = useViewMiddle(index.layer);
   const { regionById } = useCatalog();
   const layers = useDocument('maps');
   const pins = useRecords(mapPinRecords);
@@ -67,7 +67,7 @@ export function MarkerList({ markers, from: { x, y }, onOpenMarker, onOpenPin }:
         title={pin.note || 'Pin'}
         subtitle={`Your pin · ${formatPoint(pin)}`}
         leading={<MarkerIcon look="pin" size={32} />}
-        onPress={() => onOpenPin(id, pin)}
+        onPress={() => actions.openPin(id, pin, { closeUp: true })}
       />
     );
   };
@@ -79,7 +79,7 @@ export function MarkerList({ markers, from: { x, y }, onOpenMarker, onOpenPin }:
         title={marker.name}
         subtitle={`${describeMarker(marker, regionById)}\n${formatPoint(marker)}`}
         leading={<MarkerIcon look={marker.type} size={32} />}
-        onPress={() => onOpenMarker(position)}
+        onPress={() => actions.openMarker(index, position, { closeUp: true })}
         actions={
           <IconButton
             role="checkbox"
@@ -96,19 +96,19 @@ export function MarkerList({ markers, from: { x, y }, onOpenMarker, onOpenPin }:
   const more = (): void => setLimit((current) => (current < shown.length ? current + PAGE_SIZE : current));
   return (
     <View testID="marker list" style={styles.list}>
-      <FlashList
-        data={lines}
-        keyExtractor={(line) => String(typeof line === 'number' ? line : `pin/${line[0]}`)}
-        getItemType={(line) => typeof line}
-        renderItem={({ item }) => <>{typeof item === 'number' ? markerRow(item) : pinRow(...item)}</>}
-        maintainVisibleContentPosition={{ disabled: true }}
+      <LongList
+        items={lines}
+        keyOf={(line) => String(typeof line === 'number' ? line : `pin/${line[0]}`)}
+        typeOf={(line) => typeof line}
+        renderItem={(line) => (typeof line === 'number' ? markerRow(line) : pinRow(...line))}
+        rowHeight={76}
         onEndReached={more}
-        ListHeaderComponent={
+        header={
           <Text variant="caption" tone="muted" style={styles.note}>
             {`${formatCount(shown.length, 'marker')}, nearest to ${formatPoint({ x, y })} first`}
           </Text>
         }
-        ListFooterComponent={
+        footer={
           <View style={styles.note}>
             {shown.length > limit && (
               <Button label={`Show more (${formatNumber(shown.length - limit)} left)`} onPress={more} />

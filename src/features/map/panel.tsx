@@ -33,7 +33,7 @@ interface PanelProps {
   look: MarkerLook;
   closeLabel?: string;
   onClose: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The bottom sheet, or a card at the side of a wide window. The map stays live, so the next marker is one tap away. */

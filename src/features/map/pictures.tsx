@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit/function';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { MarkerType } from '@/schema/map';
 import { mapColors } from '@/ui/theme';
@@ -80,17 +80,21 @@ export const clusterPicture: (types: readonly MarkerType[]) => Picture = memoize
 );
 
 /** Decoration only. */
-export const PictureView = memo(function PictureView(props: { picture: Picture; size?: number }): ReactNode {
-  const { picture, size = picture.size } = props;
+export function PictureView({ picture, size }: { picture: Picture; size?: number }): ReactNode {
   const corner = -picture.size / 2;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox={`${corner} ${corner} ${picture.size} ${picture.size}`}>
+    <Svg
+      aria-hidden
+      width={size ?? picture.size}
+      height={size ?? picture.size}
+      viewBox={`${corner} ${corner} ${picture.size} ${picture.size}`}
+    >
       {picture.shapes.map(({ path, fill = 'none', ...stroke }, order) => (
         <Path key={order} d={path} fill={fill} {...stroke} />
       ))}
     </Svg>
   );
-});
+}
 
 export function MarkerIcon({ look, size }: { look: MarkerLook; size?: number }): ReactNode {
   return <PictureView picture={markerPicture(look)} size={size} />;

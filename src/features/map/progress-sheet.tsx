@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
 import { useSetMarkersDone } from '@/data/personal/use-done-markers';
+import { LongList } from '@/platform/long-list';
 import type { Box } from '@/rules/map-camera';
 import { boxAroundMarkers, type Progress } from '@/rules/marker-filter';
 import { MARKER_TYPES } from '@/schema/map';
@@ -115,12 +115,11 @@ export function ProgressSheet({ markers, settings, change, onFrame, onClose }: P
   );
   return (
     <Sheet title="Progress" onClose={onClose} tall>
-      <FlashList
-        data={regions}
-        keyExtractor={({ id }) => id}
-        ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item: { id, name, progress } }) => (
+      <LongList
+        items={regions}
+        keyOf={({ id }) => id}
+        header={header}
+        renderItem={({ id, name, progress }) => (
           <Touchable
             role="checkbox"
             aria-checked={id === settings.regionId}

@@ -18,42 +18,61 @@ const GOALS = [
   { value: 'filter', label: 'Current filter' },
 ] as const;
 
+export type RouteGoal = (typeof GOALS)[number]['value'];
+
+type Start = Point & { id: string; name: string };
+
+const ON_THE_MAP = { id: 'map', name: 'Choose a spot on the map' };
+
 interface RouteSheetProps {
   markers: LayerMarkers;
   pins: ReadonlyMap<string, MapPin>;
-  /** The start that is offered first: the open marker, or the middle of the view. */
+  /** By default the needs, if there are any. */
+  goal: RouteGoal | undefined;
+  /** The start that is offered first. */
   here: Point & { name: string };
+  onChooseSpot: (goal: RouteGoal) => void;
   onStarted: (stops: number[]) => void;
   onClose: () => void;
 }
 
-export function RouteSheet({ markers, pins, here, onStarted, onClose }: RouteSheetProps): ReactNode {
+export function RouteSheet({
+  markers,
+  pins,
+  here,
+  onChooseSpot,
+  onStarted,
+  onClose,
+  ...props
+}: RouteSheetProps): ReactNode {
   const { index } = markers;
   const needs = useNeeds()?.remaining;
   const [earlier, setRoute] = usePreference(routePreference);
-  const [chosenGoal, setGoal] = useState<(typeof GOALS)[number]['value'] | null>(null);
+  const [chosenGoal, setGoal] = useState(props.goal);
   // Frozen, since a map that is still gliding would restart the planning.
   const [offered] = useState({ id: 'here', ...here });
   const [start, setStart] = useState(offered);
   const [picking, setPicking] = useState(false);
   const travel = useMemo(() => fastTravelOf(index), [index]);
   const starts = useMemo(
-    () => [
+    (): (Start | typeof ON_THE_MAP)[] => [
       offered,
+      ON_THE_MAP,
       ...Array.from(pins, ([id, { x, y, note }]) => ({ id: `pin/${id}`, name: note || 'Your pin', x, y })),
       ...travel.positions.map((at) => ({ id: `travel/${at}`, name: index.factAt('name', at), ...index.pointAt(at) })),
     ],
     [offered, pins, travel, index],
   );
   if (!needs) return null;
+  const goal = chosenGoal ?? (needs.size > 0 ? 'needs' : 'filter');
   if (picking) {
     return (
       <Picker
         title="Start from"
         items={starts}
         selectedId={start.id}
-        describe={(place) => ({ subtitle: formatPoint(place) })}
-        onPick={setStart}
+        describe={(place) => ({ subtitle: 'x' in place ? formatPoint(place) : 'Tap anywhere' })}
+        onPick={(place) => ('x' in place ? setStart(place) : onChooseSpot(goal))}
         onClose={() => setPicking(false)}
       />
     );
@@ -66,7 +85,6 @@ export function RouteSheet({ markers, pins, here, onStarted, onClose }: RouteShe
     onClose();
     onStarted(stops);
   };
-  const goal = chosenGoal ?? (needs.size > 0 ? 'needs' : 'filter');
   const preview = { markers, start, travel, onStart };
   return (
     <Sheet title={`Route in ${index.layer.name}`} onClose={onClose}>

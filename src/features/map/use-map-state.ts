@@ -1,8 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
+import { readMarkerPlaces } from '@/data/content/map';
+import { useOpenPack } from '@/data/content/use-catalog';
 import { useContent } from '@/data/content/use-content';
 import { usePreference } from '@/data/personal/use-records';
-import { type MapSettings, mapSettingsPreference } from '@/schema/personal/map';
+import { choosePlace } from '@/rules/map-places';
+import type { MarkerIndex } from '@/rules/marker-index';
+import { type MapPin, type MapSettings, mapSettingsPreference, type MapTarget } from '@/schema/personal/map';
 import { useRouteParams } from '@/ui/route-params';
 import { showToast } from '@/ui/toast';
 import { useLatest } from '@/ui/use-latest';
@@ -17,6 +21,11 @@ export interface MapActions {
   /** Moves the camera, as soon as that layer is on screen. */
   steer: (layerId: string, request: CameraRequest) => void;
   withdrawRequest: () => void;
+  /** Opens its panel and brings it into view. */
+  openMarker: (index: MarkerIndex, position: number, view: { closeUp: boolean }) => void;
+  openPin: (id: string, pin: MapPin, view: { closeUp: boolean }) => void;
+  /** Shows only the markers that are sought, and frames those of this layer. */
+  find: (target: MapTarget, layerId: string) => Promise<void>;
   /** Takes the link out of the address once the view is the player's own, so that a reload keeps that view. */
   forgetLink: () => void;
 }
@@ -34,6 +43,7 @@ const NO_LINK = Object.fromEntries(LINK_PARAMS.map((name) => [name, undefined]))
 
 /** The saved filters, the open panel, and the following of links such as `/map?creature=`. */
 export function useMapState(): MapState {
+  const { database } = useOpenPack();
   const [settings, setSettings] = usePreference(mapSettingsPreference);
   const [selection, setSelection] = useState<Selection | null>(null);
   const [request, setRequest] = useState<MapState['request']>(null);
@@ -63,19 +73,36 @@ export function useMapState(): MapState {
     const forgetLink = (): void => {
       if (hasLink.current) navigation.setParams(NO_LINK);
     };
+    const change: MapActions['change'] = (patch) => {
+      forgetLink();
+      setSettings((current) => ({ ...current, ...patch }));
+    };
+    const select: MapActions['select'] = (next) => {
+      forgetLink();
+      setSelection(next);
+    };
+    const steer: MapActions['steer'] = (layerId, next) => setRequest({ layerId, request: next });
     return {
       forgetLink,
-      change: (patch) => {
-        forgetLink();
-        setSettings((current) => ({ ...current, ...patch }));
-      },
-      select: (next) => {
-        forgetLink();
-        setSelection(next);
-      },
-      steer: (layerId, next) => setRequest({ layerId, request: next }),
+      change,
+      select,
+      steer,
       withdrawRequest: () => setRequest(null),
+      openMarker: (index, position, { closeUp }) => {
+        select({ kind: 'marker', id: index.idAt(position) });
+        steer(index.layer.id, { point: index.pointAt(position), closeUp });
+      },
+      openPin: (id, pin, { closeUp }) => {
+        select({ kind: 'pin', id });
+        steer(pin.layerId, { point: pin, closeUp });
+      },
+      find: async (target, layerId) => {
+        select(null);
+        change({ search: { target, hiddenTypes: [] }, regionId: null });
+        const place = choosePlace(await readMarkerPlaces(database, target), { layerId });
+        if (place?.layerId === layerId) steer(layerId, { box: place.box });
+      },
     };
-  }, [hasLink, navigation, setSettings]);
+  }, [database, hasLink, navigation, setSettings]);
   return { settings, selection, request, ready: followed !== undefined, actions };
 }
