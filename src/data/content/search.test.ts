@@ -10,7 +10,7 @@ import { findHits, readHits } from './search';
 const WORDS = ['ash', 'ashen', 'amber', 'bell', 'bellwether', 'extraordinarily', 'öl', '鉱石', '石炭', 'x2'];
 const phrase = (maxLength) =>
   fc.array(fc.constantFrom(...WORDS), { minLength: 1, maxLength }).map((all) => all.join(' '));
-const rows = (count) => fc.sample(fc.record({ name: phrase(3), description: phrase(2) }), count);
+const rows = (count) => fc.sample(fc.record({ name: phrase(3), description: phrase(2) }), { numRuns: count });
 // So many that a common word's first scan is cut short within the crowd, and a rare phrase's is not.
 const GENERATED = { bulk: await rows(300), crowd: await rows(8000), tail: await rows(120) };
 const table = (rows) =>
