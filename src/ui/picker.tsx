@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, startTransition, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { LongList } from '@/platform/long-list';
@@ -30,7 +30,7 @@ export interface PickerProps<Item extends Named> {
   selectedId?: string | null;
   /** The rest of an item's row. */
   describe?: (item: Item) => Pick<ListRowProps, 'subtitle' | 'leading' | 'trailing'>;
-  /** Runs after `onClose`. */
+  /** Runs after `onClose`, and what it changes is rendered in the background. */
   onPick: (item: Item) => void;
   onClose: () => void;
 }
@@ -51,7 +51,7 @@ export function Picker<Item extends Named>({
   const shown = useDeferredValue(matches);
   const pick = (item: Item): void => {
     onClose();
-    onPick(item);
+    startTransition(() => onPick(item));
   };
   const row = (item: Item): ReactNode => (
     <ListRow

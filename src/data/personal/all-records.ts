@@ -1,4 +1,5 @@
 import type { RecordsTable } from '@/schema/personal/tables';
+import { mapInSlices } from './in-slices';
 import { type PersonalDatabase, readAllRecords, writeRecords } from './migrations';
 
 export interface MergePlan {
@@ -14,9 +15,10 @@ const identity = ({ packId, kind, id }: RecordsTable): string => JSON.stringify(
 
 /** Nothing is ever removed or doubled: of two versions of one record, the later one stays. */
 export async function planMerge(database: PersonalDatabase, incoming: readonly RecordsTable[]): Promise<MergePlan> {
-  const present = new Map((await readAllRecords(database)).map((record) => [identity(record), record]));
+  const present = new Map<string, RecordsTable>();
+  await mapInSlices(await readAllRecords(database), (record) => present.set(identity(record), record));
   const plan: MergePlan = { added: [], updated: [], kept: [] };
-  for (const record of incoming) {
+  await mapInSlices(incoming, (record) => {
     const own = present.get(identity(record));
     const outcome = !own
       ? 'added'
@@ -25,7 +27,7 @@ export async function planMerge(database: PersonalDatabase, incoming: readonly R
         : 'kept';
     plan[outcome].push(record);
     if (outcome !== 'kept') present.set(identity(record), record);
-  }
+  });
   return plan;
 }
 

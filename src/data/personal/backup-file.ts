@@ -2,6 +2,7 @@ import { attempt } from 'es-toolkit/util';
 import * as z from 'zod/mini';
 import { RECORD_KINDS } from '@/schema/personal/kinds';
 import { APP_SCOPE, type RecordsTable } from '@/schema/personal/tables';
+import { mapInSlices } from './in-slices';
 import { migrateRecords, MIGRATIONS, refuseNewer } from './migrations';
 
 const FORMAT = 'creature-reference-backup';
@@ -11,17 +12,14 @@ export const MAX_BACKUP_BYTES = 50_000_000;
 
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().check(z.positive()) });
 
-const bodySchema = z.object({
-  exportedAt: z.iso.datetime(),
-  records: z.array(
-    z.object({
-      packId: z.string(),
-      kind: z.string(),
-      id: z.string(),
-      updatedAt: z.int(),
-      value: z.unknown().check(z.refine((value) => value !== undefined)),
-    }),
-  ),
+const bodySchema = z.object({ exportedAt: z.iso.datetime(), records: z.array(z.unknown()) });
+
+const recordSchema = z.object({
+  packId: z.string(),
+  kind: z.string(),
+  id: z.string(),
+  updatedAt: z.int(),
+  value: z.unknown().check(z.refine((value) => value !== undefined)),
 });
 
 export interface Backup {
@@ -30,9 +28,12 @@ export interface Backup {
 }
 
 /** JSON with one record to a line. */
-export function serialiseBackup({ exportedAt, records }: Backup): string {
+export async function serialiseBackup({ exportedAt, records }: Backup): Promise<string> {
   const header = JSON.stringify({ format: FORMAT, version: MIGRATIONS.length, exportedAt }).slice(0, -1);
-  const lines = records.map(({ value, ...rest }) => `${JSON.stringify(rest).slice(0, -1)},"value":${value}}`);
+  const lines = await mapInSlices(
+    records,
+    ({ value, ...rest }) => `${JSON.stringify(rest).slice(0, -1)},"value":${value}}`,
+  );
   return `${header},"records":[\n${lines.join(',\n')}\n]}\n`;
 }
 
@@ -47,8 +48,14 @@ function checkRecord({ packId, kind: name, value }: RecordsTable, index: number)
   }
 }
 
+function parsePart<Part>(schema: z.ZodMiniType<Part>, json: unknown, place: PropertyKey[]): Part {
+  const { success, data, error } = schema.safeParse(json);
+  if (success) return data;
+  throw new Error(`This backup is damaged at ${[...place, ...(error.issues[0]?.path ?? [])].join(' ')}.`);
+}
+
 /** The whole backup at the current version, or an error that names what is wrong with it. */
-export function parseBackup(text: string): Backup {
+export async function parseBackup(text: string): Promise<Backup> {
   // Trimming also drops the byte order mark that some editors add.
   const [, json] = attempt((): unknown => JSON.parse(text.trim()));
   const header = headerSchema.safeParse(json);
@@ -59,10 +66,12 @@ export function parseBackup(text: string): Backup {
   }
   const { version } = header.data;
   refuseNewer(version);
-  const body = bodySchema.safeParse(json);
-  if (!body.success) throw new Error(`This backup is damaged at ${body.error.issues[0]?.path.join(' ')}.`);
-  const stored = body.data.records.map((record) => ({ ...record, value: JSON.stringify(record.value) }));
+  const body = parsePart(bodySchema, json, []);
+  const stored = await mapInSlices(body.records, (written, index) => {
+    const record = parsePart(recordSchema, written, ['records', index]);
+    return { ...record, value: JSON.stringify(record.value) };
+  });
   const records = migrateRecords(stored, version);
-  records.forEach(checkRecord);
-  return { exportedAt: new Date(body.data.exportedAt), records };
+  await mapInSlices(records, checkRecord);
+  return { exportedAt: new Date(body.exportedAt), records };
 }

@@ -9,7 +9,7 @@ import { migrate, migrateRecords, MIGRATIONS, readAllRecords } from './migration
 
 // Each version has a database and a backup of the same records. Once released, they never change.
 const fixture = (version, extension) => `test/fixtures/personal/v${version}.${extension}`;
-const backupOf = (version) => parseBackup(readFileSync(fixture(version, 'json'), 'utf8')).records;
+const backupOf = async (version) => (await parseBackup(readFileSync(fixture(version, 'json'), 'utf8'))).records;
 
 function storedDatabase(version) {
   const path = join(tempFolder(), 'personal.db');
@@ -22,12 +22,12 @@ test.each(MIGRATIONS.map((_, index) => index + 1))(
   async (version) => {
     const { database } = storedDatabase(version);
     await migrate(database);
-    expect(await readAllRecords(database)).toEqual(backupOf(version));
+    expect(await readAllRecords(database)).toEqual(await backupOf(version));
   },
 );
 
-test("the current version's fixtures hold every kind of record", () => {
-  expect(new Set(backupOf(MIGRATIONS.length).map(({ kind }) => kind))).toEqual(
+test("the current version's fixtures hold every kind of record", async () => {
+  expect(new Set((await backupOf(MIGRATIONS.length)).map(({ kind }) => kind))).toEqual(
     new Set(RECORD_KINDS.map(({ name }) => name)),
   );
 });
@@ -42,7 +42,7 @@ test('one step changes the database and an older backup alike', async () => {
   await migrate(database, chain);
   const migrated = await readAllRecords(database);
   expect(migrated.filter(({ kind }) => kind === 'squad')).toHaveLength(1);
-  expect(new Set(migrated)).toEqual(new Set(migrateRecords(backupOf(1), MIGRATIONS.length, chain)));
+  expect(new Set(migrated)).toEqual(new Set(migrateRecords(await backupOf(1), MIGRATIONS.length, chain)));
 });
 
 test('a chain that fails part-way leaves the file as it was', async () => {

@@ -71,9 +71,9 @@ export class PersonalStore {
     return this.enqueue(() => this.load());
   }
 
-  /** Reads across all records, after the writes that are under way. */
+  /** Reads across all records in one transaction, after the writes that are under way. */
   query<Result>(work: (database: PersonalDatabase) => Promise<Result>): Promise<Result> {
-    return this.enqueue(() => work(this.database));
+    return this.enqueue(() => this.database.transaction().execute(work));
   }
 
   /** Runs work on all records, such as an import, as one transaction. It rejects, changing nothing, on failure. */

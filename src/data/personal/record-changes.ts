@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit/array';
-import { type PersonalDatabase, ROWS_PER_STATEMENT, writeRecords } from './migrations';
+import { RECORDS_A_SLICE } from './in-slices';
+import { type PersonalDatabase, writeRecords } from './migrations';
 
 export interface Collection {
   packId: string;
@@ -17,7 +18,7 @@ export interface RecordChange extends Collection {
 /** Works from the stored values, not from those in memory, so that another tab's write is built on and not lost. */
 export async function storeChange(transaction: PersonalDatabase, change: RecordChange, now: number): Promise<void> {
   const { packId, kind } = change;
-  for (const ids of chunk(change.ids, ROWS_PER_STATEMENT)) {
+  for (const ids of chunk(change.ids, RECORDS_A_SLICE)) {
     const stored = await transaction
       .selectFrom('records')
       .select(['id', 'value'])

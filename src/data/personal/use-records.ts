@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { useAtomValue } from 'jotai';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { type Atom, atom, useAtomValue } from 'jotai';
+import { useCallback, useMemo } from 'react';
 import { openPackAtom } from '@/data/content/open-pack';
 import type { Preference, RecordKind } from '@/schema/personal/record-kind';
 import { APP_SCOPE } from '@/schema/personal/tables';
 import { usePersonalStore } from './open-personal';
+import type { PersonalStore } from './personal-store';
 import type { Collection } from './record-changes';
 
 /**
@@ -35,11 +36,25 @@ function useCollection({ name, scope }: RecordKind<unknown>): Collection {
   return useMemo(() => ({ packId, kind: name }), [packId, name]);
 }
 
+/** Through an atom, a change made in a transition is rendered in the background. An external store's never is. */
+function atomFollowing(store: PersonalStore, collection: Collection): Atom<ReadonlyMap<string, unknown>> {
+  const records = atom(store.read(collection));
+  records.onMount = (set) => {
+    const follow = (): void => set(store.read(collection));
+    follow();
+    return store.subscribe(follow);
+  };
+  return records;
+}
+
 /** By id, in no set order: sort by a field of the record. */
 export function useRecords<Value>(kind: RecordKind<Value>): ReadonlyMap<string, Value> {
   const store = usePersonalStore();
   const collection = useCollection(kind);
-  return useSyncExternalStore(store.subscribe, () => store.read(collection)) as ReadonlyMap<string, Value>;
+  return useAtomValue(useMemo(() => atomFollowing(store, collection), [store, collection])) as ReadonlyMap<
+    string,
+    Value
+  >;
 }
 
 export function useRecordWriter<Value>(kind: RecordKind<Value>): RecordWriter<Value> {

@@ -1,7 +1,7 @@
 import { omitBy } from 'es-toolkit/object';
 import { isUndefined } from 'es-toolkit/predicate';
 import { useNavigation } from 'expo-router';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { usePreference } from '@/data/personal/use-records';
 import { HP_PERCENT, parseRate } from '@/rules/catch';
@@ -11,6 +11,7 @@ import { integerParam, useRouteParams } from '@/ui/route-params';
 
 const PARAM_NAMES = ['creature', 'form', 'rate', 'hp', 'playerLevel', 'level', 'pod', 'activity'] as const;
 
+const NO_INPUTS: CatchInputs = {};
 const NO_PARAMS = Object.fromEntries(PARAM_NAMES.map((name) => [name, undefined]));
 
 /** The inputs that the route states and that make sense for this pack. */
@@ -44,14 +45,20 @@ function changed(inputs: CatchInputs, change: CatchInputs): CatchInputs {
 export function useCatchInputs(catching: Documents['catching']): [CatchInputs, (change: CatchInputs) => void] {
   const navigation = useNavigation<{ setParams: (params: typeof NO_PARAMS) => void }>();
   const [remembered, remember] = usePreference(catchInputsPreference);
-  const linked = useLinkedInputs(catching);
+  const stated = useLinkedInputs(catching);
+  // The route changes in the background, and its link must not undo a key or a slider's step meanwhile.
+  const [dropped, drop] = useState<CatchInputs>();
+  const linked = stated === dropped ? NO_INPUTS : stated;
   const isLinked = Object.keys(linked).length > 0;
   useEffect(() => {
     if (isLinked) remember((current) => changed(current, linked));
   }, [isLinked, linked, remember]);
   const change = useCallback(
     (next: CatchInputs) => {
-      if (isLinked) navigation.setParams(NO_PARAMS);
+      if (isLinked) {
+        drop(linked);
+        navigation.setParams(NO_PARAMS);
+      }
       remember((current) => changed(changed(current, linked), next));
     },
     [isLinked, linked, navigation, remember],

@@ -22,11 +22,11 @@ const CARD_HEIGHT = 153;
 
 export function DexScreen(): ReactNode {
   const { creatures } = useCatalog();
-  const { hasAny } = useCollection();
-  const setFilters = useSetAtom(dexFiltersAtom);
   // A chip answers at once, and the grid follows in the background.
   const filters = useDeferredValue(useAtomValue(dexFiltersAtom));
+  const { hasAny } = useDeferredValue(useCollection());
   const order = useDeferredValue(useAtomValue(dexOrderAtom));
+  const setFilters = useSetAtom(dexFiltersAtom);
   const columns = useColumnCount(useWideWindow() ? 140 : 110);
   const list = useRef<LongListHandle>(null);
 

@@ -32,7 +32,7 @@ export function PersonalDataSection(): ReactNode {
     const kept = await saveFile({
       name: `creature-reference-backup-${exportedAt.toISOString().slice(0, 10)}.json`,
       mimeType: BACKUP_TYPE,
-      bytes: new TextEncoder().encode(serialiseBackup({ exportedAt, records })),
+      bytes: new TextEncoder().encode(await serialiseBackup({ exportedAt, records })),
     });
     if (kept) showToast({ message: `Exported ${formatCount(records.length, 'record')}` });
   };
@@ -49,7 +49,7 @@ export function PersonalDataSection(): ReactNode {
         `This file has ${formatBytes(file.size)}, and a backup may have ${formatBytes(MAX_BACKUP_BYTES)}.`,
       );
     }
-    const backup = parseBackup(await file.text());
+    const backup = await parseBackup(await file.text());
     setPending({ backup, plan: await store.query((database) => planMerge(database, backup.records)) });
   };
 
