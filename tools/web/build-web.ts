@@ -50,7 +50,10 @@ export async function buildWeb(folder: string): Promise<void> {
   await replaceInFile(join(folder, INDEX_FILE), '%CONTENT_SECURITY_POLICY%', PAGE_POLICY);
 
   await copySqliteWasm(folder);
-  await bundleScript('src/platform/storage.worker.ts', join(folder, 'storage.worker.js'), { format: 'esm' });
+  await bundleScript('src/platform/storage.worker.ts', join(folder, 'storage.worker.js'), {
+    // A classic worker, since Chromium spends time on a module's code cache and then never reads it.
+    define: { 'import.meta.url': 'location.href' },
+  });
   await bundleScript('tools/web/register-service-worker.ts', join(folder, 'register-sw.js'));
   await writeServiceWorker(folder);
 
