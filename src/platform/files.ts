@@ -1,7 +1,7 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 import { packsDirectory } from './packs-directory';
 
-export interface Appender {
+interface Appender {
   /** Takes the bytes over: the caller must not use them again. */
   write(bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;

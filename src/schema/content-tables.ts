@@ -36,7 +36,7 @@ export interface LinksTable {
   toKey: EntryKey;
 }
 
-export interface SkillsTable {
+interface SkillsTable {
   id: string;
   name: string;
   elementId: string | null;
@@ -49,7 +49,7 @@ export interface LearnsetsTable {
   level: number | null;
 }
 
-export interface CreatureTraitsTable {
+interface CreatureTraitsTable {
   creatureId: string;
   traitId: string;
   position: number;

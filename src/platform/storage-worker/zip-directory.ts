@@ -39,7 +39,10 @@ function locateDirectory(zip: AccessHandle): { offset: number; length: number } 
   throw new Error('It has no table of contents.');
 }
 
-/** Zip libraries either want the whole file in memory or hide where an entry's bytes lie. */
+/**
+ * Not with a library: fflate lists a zip only when all of it is in memory, and zip.js sets up streams for each entry,
+ * which for a pack's thousands of small images takes several times as long as the whole install.
+ */
 export function readDirectory(zip: AccessHandle): DirectoryEntry[] {
   const { offset, length } = locateDirectory(zip);
   if (length > LONGEST_DIRECTORY) throw new Error('Its table of contents is too long.');

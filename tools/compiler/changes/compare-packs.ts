@@ -4,7 +4,7 @@ import { quote } from '../problems';
 import type { PackData } from './pack-data';
 import { recordsOf, type PackRecord } from './records';
 
-export interface TableChanges {
+interface TableChanges {
   table: string;
   added: string[];
   changed: string[];

@@ -13,7 +13,7 @@ export interface Species {
   family: Family;
 }
 
-export interface Family {
+interface Family {
   /** The first of the line. */
   name: string;
   /** Which stats it favours; see tables/creatures.ts. */
