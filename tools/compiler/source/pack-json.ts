@@ -1,4 +1,4 @@
-import { readFile, stat } from 'node:fs/promises';
+import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { en } from 'zod/locales';
@@ -12,7 +12,7 @@ import { didYouMean, nearest } from './spelling';
 
 export const PACK_FILE = 'pack.json';
 
-const label = z.string().check(z.trim(), z.minLength(1), z.maxLength(LIMITS.nameLength));
+const label = z.string().check(z.trim(), z.minLength(1, 'This setting is empty.'), z.maxLength(LIMITS.nameLength));
 const prose = z.string().check(z.maxLength(LIMITS.textLength));
 const numberFrom = (min: number): z.ZodMiniNumber<number> => z.number().check(z.gte(min), z.lte(LIMITS.wholeNumber));
 const positive = z.number().check(z.positive());
@@ -122,7 +122,7 @@ export type PackSettings = z.infer<typeof packSchema>;
 
 export async function readPackJson(folder: string, log: ProblemLog): Promise<PackSettings | undefined> {
   const place = { file: PACK_FILE };
-  const path = join(folder, PACK_FILE);
+  const path = join(folder, (await readdir(folder)).find((name) => name.toLowerCase() === PACK_FILE) ?? PACK_FILE);
   const size = (await stat(path).catch(() => undefined))?.size;
   if (size === undefined)
     return log.error(place, 'This file is missing. It gives the pack an id, a name and a version.');

@@ -110,6 +110,11 @@ describe('a table gives the same content when it is saved with', () => {
   });
 });
 
+it('finds pack.json in any letter case, as it does the tables', async () => {
+  const files = { 'creatures.csv': CLEAN, 'pack.json': null, 'Pack.JSON': packJson() };
+  expect(await read(files)).toEqual({ data: expected, messages: [] });
+});
+
 it('reads the encoding that pack.json names, except in a file with a byte order mark', async () => {
   const traits = Buffer.concat([Buffer.from('id,name\nfire,'), Buffer.from([0xce, 0xe3, 0xee, 0xed, 0xfc])]);
   const { data } = await read({
