@@ -5,6 +5,11 @@ import { expect, reload, test, waitForApp } from './support/test';
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const node = (page: Page, name: string) => page.getByRole('checkbox', { name: new RegExp(`^${name}(,|$)`) });
 
+async function take(page: Page, name: string): Promise<void> {
+  await node(page, name).tap();
+  await expect(node(page, name)).toBeChecked();
+}
+
 test.describe('with a small pack', () => {
   test.beforeEach(async ({ page, server, buildPack }) => {
     await server.serve({ pack: await buildPack(plannerPack()) });
@@ -16,7 +21,7 @@ test.describe('with a small pack', () => {
     page,
   }) => {
     const totals = page.getByTestId('plan totals');
-    await node(page, 'Roots').tap();
+    await take(page, 'Roots');
     await node(page, 'Crown').tap();
     await expect(page.getByText('Needs Bark and Sap')).toBeVisible();
     await expect(node(page, 'Crown')).not.toBeChecked();
@@ -40,8 +45,8 @@ test.describe('with a small pack', () => {
   }) => {
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     const name = '<b>森</b> 🌲';
-    await node(page, 'Roots').tap();
-    await node(page, 'Sap').tap();
+    await take(page, 'Roots');
+    await take(page, 'Sap');
     await button(page, 'Plans: Plan 1').tap();
     await button(page, 'Rename').tap();
     await page.getByRole('textbox', { name: 'Name' }).fill(name);
@@ -75,8 +80,8 @@ test.describe('with a small pack', () => {
   test('player case: need 12, own 5, then edit the plan: 7 are left and the 5 are kept', async ({ page }) => {
     const ore = page.getByTestId('need Ore').filter({ visible: true });
     const owned = ore.getByRole('textbox', { name: 'Own: Ore' });
-    await node(page, 'Roots').tap();
-    await node(page, 'Bark').tap();
+    await take(page, 'Roots');
+    await take(page, 'Bark');
     await page.getByRole('link', { name: 'Add to needs' }).tap();
     await expect(ore).toContainText('Sold by Smithy');
     await owned.fill('5.5');
@@ -85,7 +90,7 @@ test.describe('with a small pack', () => {
     await expect(ore).toContainText('7 left');
 
     await page.getByRole('link', { name: /^Plan 1/ }).tap();
-    await node(page, 'Sap').tap();
+    await take(page, 'Sap');
     await page.getByRole('link', { name: 'Show needs' }).tap();
     await expect(page.getByTestId('need Wood').filter({ visible: true })).toContainText('20 left');
     await expect(ore).toContainText('7 left');

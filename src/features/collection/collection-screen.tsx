@@ -1,7 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useCallback, useDeferredValue, useRef, useState } from 'react';
+import { type ReactNode, startTransition, useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { useCollection, useMark } from '@/data/personal/use-collection';
 import { LongList, type LongListHandle } from '@/platform/long-list';
@@ -57,8 +57,11 @@ export function CollectionScreen(): ReactNode {
   const onMark = useCallback(
     (item: Collectable, caught: boolean) => {
       // Its card leaves the list, and cannot be pressed again.
-      if (onlyMissing) catchWithUndo([item], `Caught ${nameOf(item)}`);
-      else mark(item.creature.id, item.form?.id ?? null, caught);
+      startTransition(() =>
+        onlyMissing
+          ? catchWithUndo([item], `Caught ${nameOf(item)}`)
+          : mark(item.creature.id, item.form?.id ?? null, caught),
+      );
     },
     [mark, catchWithUndo, onlyMissing],
   );
@@ -66,7 +69,7 @@ export function CollectionScreen(): ReactNode {
     const count = formatCount(missing.length, 'creature or form', 'creatures and forms');
     const message = `This marks the ${count} that the checklist shows as not caught.`;
     if (!(await askToConfirm({ title: 'Mark all as caught?', message, confirmLabel: 'Mark as caught' }))) return;
-    catchWithUndo(missing, `Marked ${count}`);
+    startTransition(() => catchWithUndo(missing, `Marked ${count}`));
   };
   const openGroup = (chosen: Group): void => {
     choose({ view: 'checklist', typed: '', group: chosen });

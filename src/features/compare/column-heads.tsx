@@ -33,7 +33,7 @@ function Head({ column: { creature, form }, onChange }: HeadProps): ReactNode {
       <Fill style={[styles.head, color !== undefined && { backgroundColor: tint(color) }]}>
         <IconButton label={`Remove ${creature.name}`} icon={X} onPress={() => onChange(null)} style={styles.remove} />
         <Touchable href={creatureHref(creature.id, { form: form?.id })} style={styles.link}>
-          <CreatureIcon creature={{ ...look, name: creature.name }} size={64} />
+          <CreatureIcon creature={{ ...look, name: creature.name }} size={56} />
           <Text variant="label" center style={styles.name}>
             {creature.name}
           </Text>
@@ -90,7 +90,7 @@ export function ColumnHeads({ columns, onChange }: ColumnHeadsProps): ReactNode 
 const styles = StyleSheet.create({
   head: { ...leaf, flexBasis: 'auto', paddingBottom: space.sm },
   remove: { alignSelf: 'flex-end', marginBottom: -space.md, zIndex: 1 },
-  link: { alignItems: 'center', gap: space.xs, paddingHorizontal: 2 },
+  link: { alignItems: 'center', gap: space.xs },
   name: { maxWidth: '100%', flexShrink: 1 },
   form: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', padding: 2 },
 });

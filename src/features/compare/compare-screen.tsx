@@ -25,7 +25,6 @@ function Comparison({ growth, sliders }: { growth: Growth | null; sliders?: Reac
   const [columns, setColumns] = useCompared();
   const [picking, setPicking] = useState(false);
   // The sliders answer at once, and the table follows in the background.
-  const shown = useDeferredValue(columns);
   const shownGrowth = useDeferredValue(growth);
   const addButton = (
     <Button
@@ -36,8 +35,8 @@ function Comparison({ growth, sliders }: { growth: Growth | null; sliders?: Reac
     />
   );
   return (
-    <Screen title="Compare" parent="/tools" footer={shown.length > 0 && sliders}>
-      {shown.length === 0 ? (
+    <Screen title="Compare" parent="/tools" footer={columns.length > 0 && sliders}>
+      {columns.length === 0 ? (
         <EmptyState
           icon={Scale}
           title="Nothing to compare yet"
@@ -52,13 +51,13 @@ function Comparison({ growth, sliders }: { growth: Growth | null; sliders?: Reac
             {growth === null && (
               <Text tone="muted">These are base stats: this game data has no formula for levels.</Text>
             )}
-            <ColumnHeads columns={shown} onChange={setColumns} />
+            <ColumnHeads columns={columns} onChange={setColumns} />
           </Column>
           <View>
-            <NamesRow columns={shown} />
+            <NamesRow columns={columns} />
           </View>
-          <FigureRows columns={shown} growth={shownGrowth} />
-          <MatchupRows columns={shown} level={shownGrowth?.level ?? null} />
+          <FigureRows columns={columns} growth={shownGrowth} />
+          <MatchupRows columns={columns} level={shownGrowth?.level ?? null} />
           <TableEnd />
         </ScrollView>
       )}

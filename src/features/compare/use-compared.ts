@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { startTransition, useCallback, useMemo } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import type { Creature, Form } from '@/schema/catalog';
 import { listParam, useRouteParams } from '@/ui/route-params';
@@ -28,10 +28,12 @@ export function useCompared(): [Compared[], (next: readonly Compared[]) => void]
   }, [creatures, forms, creatureById]);
   const setCompared = useCallback(
     (next: readonly Compared[]) =>
-      navigation.setParams({
-        creatures: next.map(({ creature }) => creature.id).join(',') || undefined,
-        forms: next.some(({ form }) => form) ? next.map(({ form }) => form?.id).join(FORM_SEPARATOR) : undefined,
-      }),
+      startTransition(() =>
+        navigation.setParams({
+          creatures: next.map(({ creature }) => creature.id).join(',') || undefined,
+          forms: next.some(({ form }) => form) ? next.map(({ form }) => form?.id).join(FORM_SEPARATOR) : undefined,
+        }),
+      ),
     [navigation],
   );
   return [compared, setCompared];

@@ -85,7 +85,7 @@ function EggList({ eggs }: { eggs: Egg[] }): ReactNode {
   const [typed, setTyped] = useState(q);
   useMirrorToRoute({ q: typed });
   const sought = useDeferredValue(typed);
-  const trackers = useDeferredValue(useTrackers(eggs));
+  const trackers = useTrackers(eggs);
   if (eggs.length === 0 && trackers.length === 0) {
     return (
       <EmptyState

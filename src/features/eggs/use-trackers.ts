@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import { useMemo } from 'react';
+import { startTransition } from 'react';
 import { useGameDay } from '@/data/personal/use-game-day';
 import { newRecordId, useRecords, useRecordWriter } from '@/data/personal/use-records';
 import { addPats, patsToday, rollOver, takeBackPats } from '@/rules/hatch';
@@ -30,40 +30,40 @@ export function useTrackers(eggs: readonly Egg[]): TrackedEgg[] {
   const records = useRecords(hatchTrackerRecords);
   const today = useGameDay();
 
-  return useMemo(() => {
-    const eggById = new Map(eggs.map((egg) => [egg.id, egg]));
-    return sortBy([...records], [([, record]) => record.startedAt, ([id]) => id]).map(([id, record]) => {
-      const egg = eggById.get(record.eggId);
-      const limit = egg?.patsPerDay ?? null;
-      const pats = patsToday(record, today, limit);
-      return { id, record, egg, limit, pats, due: limit === null ? 0 : limit - pats };
-    });
-  }, [eggs, records, today]);
+  const eggById = new Map(eggs.map((egg) => [egg.id, egg]));
+  return sortBy([...records], [([, record]) => record.startedAt, ([id]) => id]).map(([id, record]) => {
+    const egg = eggById.get(record.eggId);
+    const limit = egg?.patsPerDay ?? null;
+    const pats = patsToday(record, today, limit);
+    return { id, record, egg, limit, pats, due: limit === null ? 0 : limit - pats };
+  });
 }
 
 export function useTrackerActions(): TrackerActions {
   const writer = useRecordWriter(hatchTrackerRecords);
   const today = useGameDay();
-  return useMemo(() => {
-    const pat: TrackerActions['pat'] = ({ id, limit }, count) =>
-      void writer.update(id, (stored) => stored && addPats(stored, count, today, limit));
+  const change = (id: string, next: Parameters<typeof writer.update>[1]): void =>
+    startTransition(() => void writer.update(id, next));
+  const pat: TrackerActions['pat'] = ({ id, limit }, count) =>
+    change(id, (stored) => stored && addPats(stored, count, today, limit));
 
-    return {
-      start: (egg) => void writer.put(newRecordId(), { eggId: egg.id, startedAt: Date.now(), pats: 0, day: today }),
-      pat,
-      patAll: (trackers) => {
-        for (const tracker of trackers) pat(tracker, tracker.due);
-        offerUndo('All pats given', () => {
-          for (const { id, record, due } of trackers) {
-            const { day } = rollOver(record, today);
-            void writer.update(id, (stored) => stored && takeBackPats(stored, due, day));
-          }
-        });
-      },
-      stop: ({ id, record }) => {
-        void writer.remove([id]);
-        offerUndo('Tracker removed', () => void writer.update(id, (current = record) => current));
-      },
-    };
-  }, [writer, today]);
+  return {
+    start: (egg) => {
+      const tracker = { eggId: egg.id, startedAt: Date.now(), pats: 0, day: today };
+      change(newRecordId(), () => tracker);
+    },
+    pat,
+    patAll: (trackers) => {
+      for (const tracker of trackers) pat(tracker, tracker.due);
+      offerUndo('All pats given', () => {
+        for (const { id, record, due } of trackers) {
+          change(id, (stored) => stored && takeBackPats(stored, due, rollOver(record, today).day));
+        }
+      });
+    },
+    stop: ({ id, record }) => {
+      change(id, () => undefined);
+      offerUndo('Tracker removed', () => change(id, (current) => current ?? record));
+    },
+  };
 }

@@ -4,16 +4,16 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
 import { gridProps } from '@/platform/grid-keys';
 import { textScale, textSize } from '@/platform/text-size';
+import { useRamp } from '@/platform/use-ramp';
 import type { Element, MatchupChart } from '@/schema/catalog';
 import { ElementMark } from '@/ui/element';
 import { Card } from '@/ui/layout';
 import { DISPLAY_FONT, radius, space } from '@/ui/theme';
-import { useStaged } from '@/ui/use-staged';
 import { useWideWindow } from '@/ui/use-wide-window';
 import { ChartCell, COLUMN, ROW_HEIGHT } from './chart-cell';
 import type { Cell, Side } from './explain-matchup';
 
-const CELLS_AT_A_TIME = 27;
+const CELLS_A_FRAME = 27;
 
 interface ChartGridProps {
   chart: MatchupChart;
@@ -47,7 +47,7 @@ const ColumnName = memo(function ColumnName({ element, lit }: { element: Element
 export function ChartGrid({ chart, side, selected, onSelect }: ChartGridProps): ReactNode {
   const { elements } = useCatalog();
   const wide = useWideWindow();
-  const rows = useStaged(elements, Math.ceil(CELLS_AT_A_TIME / elements.length));
+  const rows = elements.slice(0, useRamp(elements.length, Math.ceil(CELLS_A_FRAME / elements.length)));
   const tabStop = selected ?? { row: elements[0], column: elements[0] };
   return (
     <Card flush style={[styles.grid, !wide && styles.edgeToEdge]}>

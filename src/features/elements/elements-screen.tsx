@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, startTransition, useDeferredValue, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import type { MatchupChart } from '@/schema/catalog';
 import { IconButton } from '@/ui/button';
@@ -54,6 +54,7 @@ function Chart({ chart }: { chart: MatchupChart }): ReactNode {
   const { pack } = useCatalog();
   const [side, setSide] = useState<Side>('attacking');
   const [cell, setCell] = useState<Cell | null>(null);
+  const select = (next: Cell): void => startTransition(() => setCell(next));
   // A link that names a defender came for that answer. The order then holds, so that nothing jumps.
   const [lookupFirst] = useState(useRouteParams<'defender'>().defender !== undefined);
   // Hundreds of cells are drawn in slices, after the rest of the screen has answered.
@@ -62,7 +63,7 @@ function Chart({ chart }: { chart: MatchupChart }): ReactNode {
   const grid = (
     <Column gap="sm">
       <Segmented label="Side" options={SIDES} value={side} onChange={setSide} />
-      {drawnSide && <ChartGrid chart={chart} side={drawnSide} selected={cell} onSelect={setCell} />}
+      {drawnSide && <ChartGrid chart={chart} side={drawnSide} selected={cell} onSelect={select} />}
     </Column>
   );
   const lookup = <DefenderLookup chart={chart} />;

@@ -1,17 +1,16 @@
 import { sumBy } from 'es-toolkit/math';
+import { isEqual } from 'es-toolkit/predicate';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { type ItemSources, itemSourcesQuery } from '@/data/content/item-sources';
 import { useContent } from '@/data/content/use-content';
-import { useRecords } from '@/data/personal/use-records';
 import { textSize } from '@/platform/text-size';
 import type { Need } from '@/rules/needs';
 import type { EntryRef } from '@/schema/entry-key';
-import { neededItemRecords } from '@/schema/personal/planners';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { EntryRow, REMOVED_IN_UPDATE, RemovedRow } from '@/ui/entry-link';
@@ -45,14 +44,15 @@ interface NeedCardProps {
   actions: NeedActions;
 }
 
-export function NeedCard({ need, item, actions }: NeedCardProps): ReactNode {
+/** Any change makes every need anew, so they are compared by value. */
+export const NeedCard = memo(function NeedCard({ need, item, actions }: NeedCardProps): ReactNode {
   const { key, byHand, forTalents, owned, left } = need;
   const sources = useContent(itemSourcesQuery, [key]);
-  const record = useRecords(neededItemRecords).get(key);
+
   const name = item?.name ?? REMOVED_IN_UPDATE;
   const total = byHand + forTalents;
-  const remove = record && (
-    <IconButton label={`Remove ${name}`} icon={Trash} onPress={() => actions.remove(key, name, record)} />
+  const remove = byHand > 0 && (
+    <IconButton label={`Remove ${name}`} icon={Trash} onPress={() => actions.remove(key, name)} />
   );
   if (!item) {
     return (
@@ -115,7 +115,7 @@ export function NeedCard({ need, item, actions }: NeedCardProps): ReactNode {
       </Column>
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   counts: { paddingHorizontal: space.lg, paddingBottom: space.md },

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { startTransition, useMemo } from 'react';
 import { useRecordWriter } from '@/data/personal/use-records';
 import type { EntryKey } from '@/schema/entry-key';
 import { type NeededItem, neededItemRecords, ownedItemRecords } from '@/schema/personal/planners';
@@ -11,7 +11,7 @@ export interface NeedActions {
   add: (key: EntryKey) => void;
   setNeeded: (key: EntryKey, quantity: number) => void;
   setOwned: (key: EntryKey, quantity: number) => void;
-  remove: (key: EntryKey, name: string, record: NeededItem) => void;
+  remove: (key: EntryKey, name: string) => void;
 }
 
 export function useNeedActions(): NeedActions {
@@ -21,14 +21,17 @@ export function useNeedActions(): NeedActions {
     () => ({
       add: (key) => {
         const addedAt = Date.now();
-        void needed.update(key, (item) => ({ quantity: item?.quantity ?? FIRST_QUANTITY, addedAt }));
+        startTransition(
+          () => void needed.update(key, (item) => ({ quantity: item?.quantity ?? FIRST_QUANTITY, addedAt })),
+        );
       },
       setNeeded: (key, quantity) => void needed.update(key, (item) => item && { ...item, quantity }),
       setOwned: (key, quantity) => void owned.update(key, () => (quantity > 0 ? { quantity } : undefined)),
-      remove: (key, name, record) => {
-        void needed.remove([key]);
+      remove: (key, name) => {
+        const record = needed.read().get(key);
+        startTransition(() => void needed.remove([key]));
         // If it was added again since, a quantity that the player has entered stays.
-        const restore = (again?: NeededItem): NeededItem =>
+        const restore = (again?: NeededItem): NeededItem | undefined =>
           again && again.quantity !== FIRST_QUANTITY ? again : record;
         offerUndo(`Removed ${name}`, () => void needed.update(key, restore));
       },

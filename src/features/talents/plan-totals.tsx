@@ -2,6 +2,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useRamp } from '@/platform/use-ramp';
 import type { Cost, TalentTotals } from '@/rules/talents';
 import { entryKey } from '@/schema/entry-key';
 import { Badge } from '@/ui/badge';
@@ -12,18 +13,19 @@ import { Row } from '@/ui/layout';
 import { entryPageHref } from '@/ui/routes';
 import { Text } from '@/ui/text';
 import { TOUCH_TARGET } from '@/ui/theme';
-import { useStaged } from '@/ui/use-staged';
 import { useWideWindow } from '@/ui/use-wide-window';
 
 /** More than this do not fit on a phone's line. */
 const FEW_MATERIALS = 2;
 
-const CHIPS_AT_A_TIME = 6;
+const CHIPS_A_FRAME = 6;
 
 function MaterialChips({ materials }: { materials: Cost[] }): ReactNode {
-  return useStaged(materials, CHIPS_AT_A_TIME).map(({ item, quantity }) => (
-    <EntryChip key={item.key} entry={item} label={`${formatNumber(quantity)} × ${item.name}`} />
-  ));
+  return materials
+    .slice(0, useRamp(materials.length, CHIPS_A_FRAME))
+    .map(({ item, quantity }) => (
+      <EntryChip key={item.key} entry={item} label={`${formatNumber(quantity)} × ${item.name}`} />
+    ));
 }
 
 export function PlanTotals({ totals }: { totals: TalentTotals }): ReactNode {

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, startTransition, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { stateOf } from '@/rules/talents';
@@ -26,29 +26,27 @@ interface TalentBoardProps {
 export function TalentBoard({ build, actions, bar, children }: TalentBoardProps): ReactNode {
   const wide = useWideWindow();
   const [chosenId, setChosenId] = useState(useRouteParams<'node'>().node);
-  // A press acts on the plan as it is, while the drawing follows in the background.
-  const shown = useDeferredValue(build);
-  const shownId = useDeferredValue(chosenId);
-  const chosen = shown.tree.nodes.find(({ id }) => id === shownId);
+  const chosen = build.tree.nodes.find(({ id }) => id === chosenId);
+  const choose = ({ id }: TalentNode): void => startTransition(() => setChosenId(id));
 
   const press = (node: TalentNode): void => {
-    setChosenId(node.id);
+    choose(node);
     const state = stateOf(node, build.taken);
     if (state === 'taken') actions?.drop(node);
     if (state === 'available') actions?.take(node);
   };
   const graph = (
-    <TalentGraph build={shown} chosen={chosen} onPress={press} onHold={({ id }) => setChosenId(id)}>
+    <TalentGraph build={build} chosen={chosen} onPress={press} onHold={choose}>
       {bar}
     </TalentGraph>
   );
   const panel = (
     <>
       <View style={styles.details}>
-        <NodeDetails build={shown} node={chosen} actions={actions} />
+        <NodeDetails build={build} node={chosen} actions={actions} />
       </View>
       <View style={styles.totals}>
-        <PlanTotals totals={shown.totals} />
+        <PlanTotals totals={build.totals} />
         {children}
       </View>
     </>

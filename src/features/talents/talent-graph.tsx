@@ -14,6 +14,7 @@ import { View, type ViewInstance } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { textScale } from '@/platform/text-size';
 import { useDesktopInput } from '@/platform/use-desktop-input';
+import { useRamp } from '@/platform/use-ramp';
 import type { Size } from '@/rules/map-camera';
 import { stateOf } from '@/rules/talents';
 import type { TalentNode } from '@/schema/planners';
@@ -22,7 +23,6 @@ import { CameraPlane } from '@/ui/camera-plane';
 import { CameraSurface } from '@/ui/camera-surface';
 import { space } from '@/ui/theme';
 import { useLatest } from '@/ui/use-latest';
-import { useStaged } from '@/ui/use-staged';
 import type { Build } from './build';
 import { GraphEdge } from './graph-edge';
 import { type GraphLayout, layOut, type PlacedNode } from './graph-layout';
@@ -30,7 +30,7 @@ import { GraphNode, type NodeEvent } from './graph-node';
 import { type GraphCamera, useGraphCamera } from './use-graph-camera';
 
 const ZOOM_STEP = 1.4;
-const NODES_AT_A_TIME = 8;
+const NODES_A_FRAME = 8;
 
 interface GraphProps {
   build: Build;
@@ -54,7 +54,7 @@ function Viewport({ ref, view, layout, build, chosen, onPress, onHold }: Viewpor
   useEffect(() => placedChosen && camera.reveal(placedChosen), [camera, placedChosen]);
   const surface = useRef<ViewInstance>(null);
   useDesktopInput(surface, camera);
-  const nodes = useStaged(layout.nodes, NODES_AT_A_TIME);
+  const nodes = layout.nodes.slice(0, useRamp(layout.nodes.length, NODES_A_FRAME));
 
   // One handler for all nodes, so that a change redraws only the nodes that it touches.
   const latest = useLatest({ press: onPress, hold: onHold, camera });

@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { useAddOwned } from '@/data/personal/use-needs';
 import { useRecords, useRecordWriter } from '@/data/personal/use-records';
 import { dropNode, nodesOf, pathTo, takeNodes, totalsOf, withDependents, withPrerequisites } from '@/rules/talents';
@@ -51,6 +52,7 @@ function useToggleUnlocked(tree: TalentTree, unlocked: Build['unlocked']): NodeA
 }
 
 export function useNodeActions({ tree, taken, unlocked }: Build, edit: PlanBook['edit']): NodeActions {
+  const toggleUnlocked = useToggleUnlocked(tree, unlocked);
   const take = (ids: string[]): void => edit(({ nodeIds }) => ({ nodeIds: takeNodes(tree, nodeIds, ids) }));
   return {
     take: ({ id }) => take([id]),
@@ -60,6 +62,6 @@ export function useNodeActions({ tree, taken, unlocked }: Build, edit: PlanBook[
       if (dropped.length === 1) return;
       offerUndo(`Removed ${name} and ${formatCount(dropped.length - 1, 'talent')} after it`, () => take(dropped));
     },
-    toggleUnlocked: useToggleUnlocked(tree, unlocked),
+    toggleUnlocked: (node) => startTransition(() => toggleUnlocked(node)),
   };
 }

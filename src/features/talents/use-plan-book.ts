@@ -1,6 +1,6 @@
 import { difference, union } from 'es-toolkit/array';
 import { useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { startTransition, useEffect } from 'react';
 import { newRecordId, usePreference, useRecordWriter } from '@/data/personal/use-records';
 import { type SavedPlan, useTalentPlans } from '@/data/personal/use-talent-plans';
 import type { SharedTalentPlan } from '@/rules/share-payloads';
@@ -72,11 +72,15 @@ export function usePlanBook(trees: readonly TalentTree[]): PlanBook {
   }, [askedTreeId, planId, setLast, navigation]);
 
   const edit: PlanBook['edit'] = (change) => {
+    if (treeId === undefined) return;
     const updatedAt = Date.now();
     const apply = (current: TalentPlan): TalentPlan => ({ ...current, ...change(current), updatedAt });
-    if (plan) void writer.update(plan.id, (stored) => stored && apply(healPlan(trees, stored)));
-    else if (treeId !== undefined)
-      void create(apply({ name: freshName, treeId, nodeIds: [], inNeeds: false, updatedAt }));
+    // The tap before this one may have started a plan that is not drawn yet.
+    const id = planId ?? [...writer.read()].find(([, stored]) => stored.treeId === treeId)?.[0];
+    startTransition(() => {
+      if (id === undefined) void create(apply({ name: freshName, treeId, nodeIds: [], inNeeds: false, updatedAt }));
+      else void writer.update(id, (stored) => stored && apply(healPlan(trees, stored)));
+    });
   };
 
   return {
@@ -84,7 +88,7 @@ export function usePlanBook(trees: readonly TalentTree[]): PlanBook {
     tree: treeById(treeId),
     plan,
     freshName,
-    open: (id, openedId) => setLast({ treeId: id, planId: openedId ?? null }),
+    open: (id, openedId) => startTransition(() => setLast({ treeId: id, planId: openedId ?? null })),
     edit,
     takeOut: (ids, message) => {
       edit(({ nodeIds }) => ({ nodeIds: difference(nodeIds, ids) }));

@@ -10,10 +10,10 @@ import { type BattleRules, type Fighter, teamLevel } from '@/rules/teams';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { formatCount, formatNumber } from '@/ui/format';
+import { Gradually } from '@/ui/gradually';
 import { Card, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { useStaged } from '@/ui/use-staged';
 import { useWork } from '@/ui/use-work';
 import { AddButton, FighterRow } from './fighter-row';
 import type { Lineup } from './members';
@@ -71,10 +71,6 @@ function FillCard({ fill, rank, onAdd }: { fill: TeamFill; rank: number; onAdd: 
   );
 }
 
-function FillCards({ fills, onAdd }: { fills: TeamFill[]; onAdd: AdviceProps['onAdd'] }): ReactNode {
-  return useStaged(fills, 1).map((fill, index) => <FillCard key={index} fill={fill} rank={index + 1} onAdd={onAdd} />);
-}
-
 function Fills({ lineup: { fighters, emptySlots }, attacks, rules, onAdd }: AdviceProps): ReactNode {
   const roster = useRoster(attacks, teamLevel(fighters));
   const search = useWork(
@@ -93,7 +89,13 @@ function Fills({ lineup: { fighters, emptySlots }, attacks, rules, onAdd }: Advi
     );
   }
   if (search.result.length === 0) return <NobodyToSuggest />;
-  return <FillCards fills={search.result} onAdd={onAdd} />;
+  return (
+    <Gradually>
+      {search.result.map((fill, index) => (
+        <FillCard key={index} fill={fill} rank={index + 1} onAdd={onAdd} />
+      ))}
+    </Gradually>
+  );
 }
 
 function obstacleOf({ lineup, rules }: AdviceProps): string | null {

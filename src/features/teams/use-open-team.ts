@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { useMemo } from 'react';
+import { startTransition, useMemo } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { newRecordId, usePreference, useRecords, useRecordWriter } from '@/data/personal/use-records';
 import { fitSlots, undoSlots } from '@/rules/team-slots';
@@ -64,11 +64,11 @@ export function useOpenTeam(): OpenTeam {
   const editWithUndo: OpenTeam['editWithUndo'] = (message, next) => {
     const slotsNow = (): TeamSlots => fitSlots(drafts.read().get(id) ?? savedSlots, teamSize);
     const before = slotsNow();
-    edit(next);
+    startTransition(() => edit(next));
     const after = slotsNow();
     offerUndo(message, () => {
       const { leftOut } = undoSlots(before, after, slotsNow());
-      edit((now) => undoSlots(before, after, now).slots);
+      startTransition(() => edit((now) => undoSlots(before, after, now).slots));
       if (leftOut === 0) return;
       showToast({ message: `The team has filled up since, so ${formatCount(leftOut, 'creature')} could not return.` });
     });

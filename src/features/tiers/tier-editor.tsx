@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { moveCreature, unrankedIds } from '@/rules/tiers';
 import { IconButton } from '@/ui/button';
@@ -25,9 +25,7 @@ type OpenSheet =
 
 export function TierEditor({ lists }: { lists: TierLists }): ReactNode {
   const { creatures, creatureById } = useCatalog();
-  // The sheets act on the list as it is, while the board follows in the background.
-  const shown = useDeferredValue(lists);
-  const pool = unrankedIds(shown.list.rows, creatures);
+  const pool = unrankedIds(lists.list.rows, creatures);
   const navigation = useNavigation<{ setParams: (params: { add: undefined }) => void }>();
   const { add } = useRouteParams<'add'>();
   const [opened, open] = useState<OpenSheet | null>(null);
@@ -36,10 +34,10 @@ export function TierEditor({ lists }: { lists: TierLists }): ReactNode {
     open(null);
     if (add !== undefined) navigation.setParams({ add: undefined });
   };
-  const onPressCreature = useCallback((id: string) => open({ type: 'creature', id }), []);
-  const onPressRow = useCallback((index: number) => open({ type: 'row', index }), []);
+  const onPressCreature = (id: string): void => open({ type: 'creature', id });
+  const onPressRow = (index: number): void => open({ type: 'row', index });
   const editing = { lists, onClose: close };
-  const waiting = sheet?.type === 'inTurn' ? unrankedIds(lists.list.rows, creatures).slice(sheet.skipped) : [];
+  const waiting = sheet?.type === 'inTurn' ? pool.slice(sheet.skipped) : [];
   const [nextInTurn] = waiting;
   if (sheet?.type === 'inTurn' && nextInTurn === undefined) open(null);
 
@@ -56,14 +54,14 @@ export function TierEditor({ lists }: { lists: TierLists }): ReactNode {
       }
     >
       <Board
-        rows={shown.list.rows}
-        header={<Toolbar lists={shown} unrankedCount={pool.length} onOpenLists={() => open({ type: 'lists' })} />}
+        rows={lists.list.rows}
+        header={<Toolbar lists={lists} unrankedCount={pool.length} onOpenLists={() => open({ type: 'lists' })} />}
         editing={{
           pool,
           poolTitle: (
-            <PoolTitle lists={shown} count={pool.length} onRankInTurn={() => open({ type: 'inTurn', skipped: 0 })} />
+            <PoolTitle lists={lists} count={pool.length} onRankInTurn={() => open({ type: 'inTurn', skipped: 0 })} />
           ),
-          onDrop: (id, to) => shown.editRows((current) => moveCreature(current, id, to)),
+          onDrop: (id, to) => lists.editRows((current) => moveCreature(current, id, to)),
           onPressCreature,
           onPressRow,
         }}

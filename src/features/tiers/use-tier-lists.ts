@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import { useMemo } from 'react';
+import { startTransition, useMemo } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { newRecordId, usePreference, useRecords, useRecordWriter } from '@/data/personal/use-records';
 import { LINK_LIMITS, type SharedTierList } from '@/rules/share-payloads';
@@ -84,16 +84,19 @@ export function useTierLists(): TierLists {
     const [existing] = stored ? [stored.id] : writer.read().keys();
     if (existing !== undefined) return existing;
     const id = newRecordId();
-    void add(id, list);
+    startTransition(() => void add(id, list));
     return id;
   };
   const editRowsOf = (id: string, next: Parameters<EditRows>[0]): void =>
-    void writer.update(id, (current) => current && { ...current, rows: next(healed(current.rows, references)) });
+    startTransition(
+      () =>
+        void writer.update(id, (current) => current && { ...current, rows: next(healed(current.rows, references)) }),
+    );
   return {
     saved,
     openId: stored?.id ?? null,
     list,
-    open,
+    open: (id) => startTransition(() => open(id)),
     create: (shared) => add(newRecordId(), shared),
     editRows: (next) => editRowsOf(savedId(), next),
     editWithUndo: (message, next, undo) => {
