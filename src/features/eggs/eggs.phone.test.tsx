@@ -11,7 +11,9 @@ const press = async (name: string | RegExp) => fireEvent.press(await screen.find
 /** The app comes back to the front at this instant. */
 async function returnAt(instant: string | Date): Promise<void> {
   jest.setSystemTime(new Date(instant));
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([type]) => type === 'change');
+  // A listener that was removed would start a timer that nothing stops.
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listeners = calls.filter(([type], call) => type === 'change' && !results[call].value.remove.mock.calls.length);
   await act(async () => listeners.forEach(([, listener]) => listener('active')));
 }
 
