@@ -4,6 +4,7 @@ import type { LongListProps } from './long-list';
 import { HEADER_LINE, useRowWindow } from './use-row-window';
 
 const USUAL_ROW_HEIGHT = 60;
+const NO_ITEMS: readonly never[] = [];
 
 type CellsProps<Item> = Pick<LongListProps<Item>, 'keyOf' | 'renderItem'> & {
   items: readonly Item[];
@@ -21,9 +22,14 @@ function Cells<Item>({ items, keyOf, renderItem, columns, firstRow, endRow, meas
   return items.slice(firstRow * columns, endRow * columns).map((item, place) => {
     const index = firstRow * columns + place;
     // The grid makes a row's cells equally tall, so its first stands for all.
-    const measured = index % columns === 0 && { ref: measure, 'data-index': index / columns + 1 };
+    const isMeasured = index % columns === 0;
     return (
-      <div key={keyOf(item, index)} className="long-list-cell" {...measured}>
+      <div
+        key={keyOf(item, index)}
+        className="long-list-cell"
+        ref={isMeasured ? measure : null}
+        data-index={Math.floor(index / columns) + 1}
+      >
         <Cell item={item} renderItem={renderItem} />
       </div>
     );
@@ -68,5 +74,3 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
     </div>
   );
 }
-
-const NO_ITEMS: readonly never[] = [];

@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit/array';
-import { clamp, sumBy } from 'es-toolkit/math';
+import { clamp, round, sumBy } from 'es-toolkit/math';
 import type { Pod, PodBonus } from '@/schema/battle';
 import type { CatchRules, Curve } from '@/schema/pack-rules';
 
@@ -43,7 +43,7 @@ export interface CatchResult {
 
 /** Clears floating-point dust, so that a factor or a chance that is exactly 1 or 0.9 on paper compares so. */
 function tidy(value: number): number {
-  return Math.round(value * 1e12) / 1e12;
+  return round(value, 12);
 }
 
 export function factorAt(curve: Curve, x: number): number {

@@ -6,6 +6,7 @@ import { type Glyph, Icon } from './icon';
 import { Text } from './text';
 import { radius, space, TOUCH_TARGET } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
+import { useWideWindow } from './use-wide-window';
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
@@ -38,8 +39,9 @@ export function Chip({ label, selected, icon, leading, ...props }: ChipProps): R
   );
 }
 
-/** One line of chips that scrolls sideways, out to the screen's edges. */
+/** One line of chips that scrolls sideways, out to the screen's edges. A mouse cannot, so a wide window wraps them. */
 export function ChipStrip({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  if (useWideWindow()) return <ChipGroup label={label}>{children}</ChipGroup>;
   return (
     <ScrollView
       horizontal

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog, useElements } from '@/data/content/use-catalog';
+import { distinctInitials } from '@/rules/initials';
 import type { Element } from '@/schema/catalog';
 import { Row } from './layout';
 import { Monogram } from './monogram';
@@ -9,9 +10,15 @@ import { PackImage } from './pack-image';
 import { Text } from './text';
 import { inkOn, radius, space, tint } from './theme';
 
+function ElementInitials({ element, size }: { element: Element; size: number }): ReactNode {
+  const { elements } = useCatalog();
+  const letters = distinctInitials(elements.map(({ name }) => name))[elements.findIndex(({ id }) => id === element.id)];
+  return <Monogram name={element.name} size={size} color={element.color} letters={letters} />;
+}
+
 /** An element's colour with its glyph, or with its first letters. Decoration only. */
 export function ElementMark({ element, size = 22 }: { element: Element; size?: number }): ReactNode {
-  if (element.icon === null) return <Monogram name={element.name} size={size} color={element.color} letters={2} />;
+  if (element.icon === null) return <ElementInitials element={element} size={size} />;
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: element.color }]}>
       <PackImage path={element.icon} size={Math.round(size * 0.68)} tintColor={inkOn(element.color)} />

@@ -9,11 +9,12 @@ interface MonogramProps {
   size: number;
   /** A solid `#rrggbb` ground; by default a quiet one from the theme. */
   color?: string;
-  letters?: number;
+  /** By default, the name's first. */
+  letters?: string;
 }
 
 /** Stands in for a picture that the pack lacks. */
-export function Monogram({ name, size, color, letters = 1 }: MonogramProps): ReactNode {
+export function Monogram({ name, size, color, letters }: MonogramProps): ReactNode {
   return (
     <View
       aria-hidden
@@ -22,7 +23,7 @@ export function Monogram({ name, size, color, letters = 1 }: MonogramProps): Rea
       <Text
         allowFontScaling={false}
         style={[styles.letters, { fontSize: Math.round(size * 0.48) }, color !== undefined && { color: inkOn(color) }]}
-        {...drawnText(Array.from(name).slice(0, letters).join(''))}
+        {...drawnText(letters ?? Array.from(name)[0] ?? '')}
       />
     </View>
   );

@@ -45,7 +45,7 @@ export function Sheet({ title, onClose, tall = false, footer, children }: SheetP
               <View style={styles.content}>{children}</View>
             </ScrollView>
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </View>
         {/* After the panel, so that focus starts inside the panel. */}
         <Pressable
@@ -62,7 +62,8 @@ export function Sheet({ title, onClose, tall = false, footer, children }: SheetP
 }
 
 const styles = StyleSheet.create(({ colors }, runtime) => ({
-  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', paddingTop: runtime.insets.top + space.xl },
+  // Reversed, so that the panel comes first for the keyboard and a toast is drawn above it.
+  stage: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center', paddingTop: runtime.insets.top + space.xl },
   wideStage: { justifyContent: 'center' },
   scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.scrim },
   panel: {
@@ -80,6 +81,7 @@ const styles = StyleSheet.create(({ colors }, runtime) => ({
   tall: { height: 680 },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
   title: { flex: 1 },
+  footer: { paddingTop: space.sm },
   scroll: { flexGrow: 0 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

@@ -20,13 +20,20 @@ interface FieldProps extends Omit<TextInputProps, 'style'> {
   onChangeText: (text: string) => void;
 }
 
-function Input({ label, before, after, ...props }: FieldProps & { before?: ReactNode; after?: ReactNode }): ReactNode {
+interface InputProps extends FieldProps {
+  invalid?: boolean;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+function Input({ label, invalid, before, after, ...props }: InputProps): ReactNode {
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused]}>
+    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {before}
       <TextInput
         aria-label={label}
+        aria-invalid={invalid}
         placeholderTextColor={useColors().muted}
         {...props}
         onFocus={(event) => {
@@ -51,7 +58,7 @@ export function TextField({ hint, error, ...props }: FieldProps & { hint?: strin
       <Text variant="label" tone="muted">
         {props.label}
       </Text>
-      <Input {...props} aria-invalid={Boolean(error)} />
+      <Input {...props} invalid={Boolean(error)} />
       {note !== undefined && (
         <Text variant="caption" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
           {note}
@@ -89,6 +96,7 @@ const styles = StyleSheet.create(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.accentText },
+  invalid: { borderColor: colors.danger },
   input: {
     flex: 1,
     minWidth: 0,

@@ -34,7 +34,7 @@ export function offerUndo(message: string, undo: () => void): void {
   showToast({ message, action: { label: 'Undo', run: undo } });
 }
 
-function ToastView({ toast }: { toast: Toast }): ReactNode {
+function ToastView({ toast, floating }: { toast: Toast; floating: boolean }): ReactNode {
   const { message, action } = toast;
   useEffect(() => {
     if (toast.lasting) return undefined;
@@ -42,7 +42,7 @@ function ToastView({ toast }: { toast: Toast }): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <View testID="toast" style={styles.toast}>
+    <View testID="toast" style={[styles.toast, floating ? styles.floating : styles.inLine]}>
       <Text tone="onInverse" style={styles.message}>
         {message}
       </Text>
@@ -76,20 +76,30 @@ export function ToastHost({ inSheet = false }: { inSheet?: boolean }): ReactNode
     return () => store.set(sheetHostsAtom, (hosts) => hosts.filter((host) => host !== id));
   }, [id, inSheet]);
   return (
-    <View role="status" style={[styles.host, inSheet ? styles.aboveSheet : styles.aboveTabs]}>
-      {toast && topSheet === (inSheet ? id : undefined) && <ToastView toast={toast} />}
+    <View role="status" style={inSheet ? styles.aboveSheet : styles.aboveTabs}>
+      {toast && topSheet === (inSheet ? id : undefined) && <ToastView toast={toast} floating={!inSheet} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create(({ colors }, runtime) => ({
+const styles = StyleSheet.create(({ colors }) => ({
   // With no height of its own, the host never takes a press that was meant for the screen.
-  host: { position: 'absolute', zIndex: 2, left: space.md, right: space.md, height: 0, alignItems: 'center' },
-  aboveTabs: { bottom: space.md, justifyContent: 'flex-end' },
-  aboveSheet: { top: runtime.insets.top + space.sm },
+  aboveTabs: {
+    position: 'absolute',
+    zIndex: 2,
+    left: space.md,
+    right: space.md,
+    bottom: space.md,
+    height: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  // A tall sheet gives way to it, so that its title and Close stay in view.
+  aboveSheet: { zIndex: 2, width: '100%', maxWidth: 560, alignItems: 'center', paddingHorizontal: space.md },
+  floating: { position: 'absolute' },
+  inLine: { marginBottom: space.sm },
   toast: {
     ...leaf,
-    position: 'absolute',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

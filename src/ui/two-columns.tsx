@@ -9,7 +9,7 @@ export function TwoColumns({ children: [first, second] }: { children: [ReactNode
   const wide = useWideWindow();
   return (
     <View style={[styles.columns, wide && styles.sideBySide]}>
-      <View style={wide && styles.half}>{first}</View>
+      <View style={wide && [styles.half, styles.staying]}>{first}</View>
       <View style={wide && styles.half}>{second}</View>
     </View>
   );
@@ -18,5 +18,17 @@ export function TwoColumns({ children: [first, second] }: { children: [ReactNode
 const styles = StyleSheet.create({
   columns: { gap: space.xl },
   sideBySide: { flexDirection: 'row' },
+  // In a browser the first stays in view beside a longer second. The height leaves out the screen's header.
+  staying: {
+    _web: {
+      position: 'sticky',
+      top: 0,
+      alignSelf: 'flex-start',
+      maxHeight: 'calc(100vh - 92px)',
+      overflowX: 'hidden',
+      overflowY: 'auto',
+      scrollbarWidth: 'thin',
+    },
+  },
   half: { flex: 1, minWidth: 0 },
 });

@@ -26,7 +26,7 @@ beforeAll(async () => {
     'entries/gear.csv': `id,name,description,rarity
 bow,Hunter's Bow,Strung with moss.,Legendary
 hat,Sun-Kissed Hat,,
-blade,Blade +1,,
+blade,Blade +1,,Rare
 jotunn,Jötunn,,
 bjorn,Bjørn,,
 and,Salt AND Pepper,,
@@ -91,6 +91,13 @@ test('an exact name is first, then names with creatures first, then other text',
   expect(await names('moss')).toEqual(['Moss', 'Moss Tuft', 'Peat', 'Mossling', "Hunter's Bow"]);
   expect(await names('mos')).toEqual(['Mossling', 'Moss', 'Moss Tuft', 'Peat', "Hunter's Bow"]);
   expect(await names('cindle')).toEqual(['Cindle', 'Cindle Plush']);
+});
+
+test('a hit without a description shows its facts', async () => {
+  const descriptions = async (typed) => (await search(typed)).flatMap(({ hits }) => hits.map((hit) => hit.description));
+  expect(await descriptions('blade')).toEqual(['Rarity: Rare']);
+  expect(await descriptions('bow')).toEqual(['Strung with moss.']);
+  expect(await descriptions('hat')).toEqual([null]);
 });
 
 test('exactly 50 hits are not a cut list', async () => {

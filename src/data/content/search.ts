@@ -1,5 +1,5 @@
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type { EntryRef } from '@/schema/entry-key';
 import { foldWords } from '@/schema/fold';
 import { CATEGORY_SPAN, searchTerm, TEXT_ROW_OFFSET } from '@/schema/search-index';
@@ -22,6 +22,12 @@ export interface HitGroup {
 export interface Hit extends EntryRef {
   description: string | null;
 }
+
+/** A hit without a description shows its first facts, which tell apart entries of one name. A creature has its number. */
+export const HIT_DESCRIPTION = sql<string | null>`coalesce(description, (
+  select group_concat((value ->> 'label') || ': ' || (value ->> 'text'), ' · ') from json_each(fields)
+  where json_each.key < 3 and category != 'creatures'
+))`.as('description');
 
 /** Starting a scan costs as much as reading some hundreds of rows, so most searches are quickest as a single one. */
 const ROWS_IN_ONE_SCAN = 6000;
@@ -104,7 +110,7 @@ export async function readHits(database: ContentDatabase, ids: number[]): Promis
   const rows = await database
     .selectFrom('searchKeys')
     .innerJoin('entries', 'entries.key', 'searchKeys.key')
-    .select(['id', 'entries.key', 'name', 'icon', 'description'])
+    .select(['id', 'entries.key', 'name', 'icon', HIT_DESCRIPTION])
     .where('id', 'in', ids)
     .execute();
   return new Map(rows.map((row) => [row.id, row]));

@@ -1,6 +1,6 @@
 import type { RecordsTable } from '@/schema/personal/tables';
 import { mapInSlices } from './in-slices';
-import { type PersonalDatabase, readAllRecords, writeRecords } from './migrations';
+import { type PersonalDatabase, readAllRecords, writeRecords } from './records-table';
 
 export interface MergePlan {
   /** Not on this device. */

@@ -6,7 +6,8 @@ import { expect, test } from 'vitest';
 import { clearRecords, mergeRecords } from './all-records';
 import { parseBackup, serialiseBackup } from './backup-file';
 import { RECORDS_A_SLICE } from './in-slices';
-import { migrate, readAllRecords, writeRecords } from './migrations';
+import { migrate } from './migrations';
+import { readAllRecords, writeRecords } from './records-table';
 
 const exportedAt = new Date('2027-01-06T12:00:00Z');
 const caught = (id, updatedAt = 1) => ({

@@ -5,7 +5,8 @@ import { openSqlite } from '@test/sqlite';
 import { expect, test } from 'vitest';
 import { RECORD_KINDS } from '@/schema/personal/kinds';
 import { parseBackup } from './backup-file';
-import { migrate, migrateRecords, MIGRATIONS, readAllRecords } from './migrations';
+import { migrate, migrateRecords, MIGRATIONS } from './migrations';
+import { readAllRecords } from './records-table';
 
 // Each version has a database and a backup of the same records. Once released, they never change.
 const fixture = (version, extension) => `test/fixtures/personal/v${version}.${extension}`;

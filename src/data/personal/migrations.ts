@@ -1,9 +1,6 @@
-import { chunk } from 'es-toolkit/array';
-import { type Kysely, sql } from 'kysely';
-import type { PersonalTables, RecordsTable } from '@/schema/personal/tables';
-import { RECORDS_A_SLICE } from './in-slices';
-
-export type PersonalDatabase = Kysely<PersonalTables>;
+import { sql } from 'kysely';
+import type { RecordsTable } from '@/schema/personal/tables';
+import { type PersonalDatabase, readAllRecords, writeRecords } from './records-table';
 
 export interface Migration {
   /** A change to the tables. */
@@ -40,30 +37,6 @@ async function pendingSteps(database: PersonalDatabase, chain: readonly Migratio
   const version = rows[0]?.user_version ?? 0;
   refuseNewer(version, chain);
   return chain.slice(version);
-}
-
-/** It takes several statements, so call it in a transaction. */
-export async function readAllRecords(transaction: PersonalDatabase): Promise<RecordsTable[]> {
-  const first = transaction
-    .selectFrom('records')
-    .selectAll()
-    .orderBy('packId')
-    .orderBy('kind')
-    .orderBy('id')
-    .limit(RECORDS_A_SLICE);
-  const records = await first.execute();
-  for (let last = records[RECORDS_A_SLICE - 1]; last;) {
-    const page = await first
-      .where(sql<boolean>`(packId, kind, id) > (${last.packId}, ${last.kind}, ${last.id})`)
-      .execute();
-    records.push(...page);
-    last = page[RECORDS_A_SLICE - 1];
-  }
-  return records;
-}
-
-export async function writeRecords(transaction: PersonalDatabase, records: readonly RecordsTable[]): Promise<void> {
-  for (const rows of chunk(records, RECORDS_A_SLICE)) await transaction.replaceInto('records').values(rows).execute();
 }
 
 /** Brings the database to the current version, all the way or not at all. */

@@ -1,6 +1,7 @@
+import { delay } from 'es-toolkit/promise';
 import { sql } from 'kysely';
-import type { PersonalDatabase } from './migrations';
 import { applyChange, type Collection, type RecordChange, storeChange } from './record-changes';
+import type { PersonalDatabase } from './records-table';
 
 type Records = ReadonlyMap<string, unknown>;
 
@@ -102,6 +103,8 @@ export class PersonalStore {
   }
 
   private async savePending(): Promise<void> {
+    // In a task of its own, so that the tap that made the change is drawn first.
+    await delay(0);
     const batch = this.pending;
     this.pending = [];
     let saved = false;

@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 import { RECORDS_A_SLICE } from './in-slices';
-import { type PersonalDatabase, writeRecords } from './migrations';
+import { type PersonalDatabase, writeRecords } from './records-table';
 
 export interface Collection {
   packId: string;

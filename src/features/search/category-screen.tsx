@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { HIT_DESCRIPTION } from '@/data/content/search';
 import { useCatalog } from '@/data/content/use-catalog';
 import { defineQuery, useContent } from '@/data/content/use-content';
 import { LongList } from '@/platform/long-list';
@@ -12,9 +13,9 @@ const FIRST_PAGE = 100;
 const categoryQuery = defineQuery('category', (database, category: string, limit: number) =>
   database
     .selectFrom('entries')
-    .select(['key', 'name', 'icon', 'description'])
+    .select(['key', 'name', 'icon', HIT_DESCRIPTION])
     .where('category', '=', category)
-    .orderBy('name')
+    .orderBy('name', (order) => order.collate('nocase'))
     .limit(limit)
     .execute(),
 );
