@@ -2,32 +2,14 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { ARENA_PACK } from '@test/battle-packs';
 import { plannerPack } from '@test/planner-pack';
+import { operate } from './support/keyboard';
 import { expect, reload, test } from './support/test';
 
 test.use({ isMobile: false, hasTouch: false });
 
-/** More than this, and nobody would get there. */
-const MAX_TABS = 40;
-
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const checkbox = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name, exact: true });
 const link = (page: Page, name: string | RegExp) => page.getByRole('link', { name, exact: true });
-
-/** Reaches the control with the Tab key alone. */
-async function tabTo(target: Locator): Promise<void> {
-  await expect(target).toBeVisible();
-  for (let tabs = 0; tabs < MAX_TABS; tabs++) {
-    if (await target.evaluate((element) => element === document.activeElement)) break;
-    await target.page().keyboard.press('Tab');
-  }
-  await expect(target).toBeFocused();
-  await expect(target).toBeInViewport();
-}
-
-async function operate(target: Locator, key = 'Enter'): Promise<void> {
-  await tabTo(target);
-  await target.page().keyboard.press(key);
-}
 
 async function typeInto(field: Locator, text: string): Promise<void> {
   await operate(field, 'ControlOrMeta+A');

@@ -226,3 +226,20 @@ test('Space and Enter both work a checkbox', async ({ app }) => {
   await flame.press('Enter');
   await expect(flame).not.toBeChecked();
 });
+
+test('presses that outrun the screen: a double tap opens a link once, and the last tab wins', async ({ app }) => {
+  const pressAtOnce = async (...targets) => {
+    const elements = await Promise.all(targets.map((target) => target.elementHandle()));
+    await app.evaluate(async (all) => {
+      for (const element of all) await element.click();
+    }, elements);
+  };
+  const card = app.getByTestId('creature-card').first();
+  await pressAtOnce(card, card);
+  await app.getByRole('button', { name: 'Back' }).click();
+  await expect(card).toBeVisible();
+
+  await pressAtOnce(card, tab(app, 'Tools'), tab(app, 'Catch'));
+  await expect(app.getByRole('heading', { name: 'Catch' })).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Back' })).toHaveCount(0);
+});

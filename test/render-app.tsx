@@ -57,7 +57,7 @@ async function endProcess(): Promise<void> {
 afterEach(endProcess);
 
 /** Waits until the player's last change is on disk. */
-export async function waitForSave(): Promise<void> {
+async function waitForSave(): Promise<void> {
   await waitFor(() => expect(screen.queryByTestId('saving', { includeHiddenElements: true })).toBeNull());
 }
 

@@ -23,7 +23,7 @@ export interface Throw {
   activity: number;
 }
 
-export interface Factor {
+interface Factor {
   name: FactorName;
   /** Null for a pod that always catches. */
   multiplier: number | null;

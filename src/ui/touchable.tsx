@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { type GestureResponderEvent, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { claimLinkPress } from '@/platform/link-press';
 import { withPressFeedback } from '@/platform/press-feedback';
+import { pushOnce } from './navigation-turns';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** Makes it a link: a real one on the web. `onPress` still runs first. */
@@ -19,7 +19,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export function Touchable({ href, follow, onPress, style, disabled, ...props }: TouchableProps): ReactNode {
   const press = (event: GestureResponderEvent): void => {
     onPress?.();
-    if (href !== undefined && claimLinkPress(event)) (follow ?? router.push)(href);
+    if (href !== undefined && claimLinkPress(event)) (follow ?? pushOnce)(href);
   };
   return (
     <Pressable

@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { useCollection } from '@/data/personal/use-collection';
 import { LongList, type LongListHandle } from '@/platform/long-list';
@@ -30,8 +30,8 @@ export function DexScreen(): ReactNode {
   const columns = useColumnCount(useWideWindow() ? 140 : 110);
   const list = useRef<LongListHandle>(null);
 
-  const sorted = useMemo(() => sortCreatures(creatures, order), [creatures, order]);
-  const shown = useMemo(() => filterCreatures(sorted, filters, hasAny), [sorted, filters, hasAny]);
+  const sorted = sortCreatures(creatures, order);
+  const shown = filterCreatures(sorted, filters, hasAny);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters, order]);
 
   const filtered = filters.elementIds.length > 0 || filters.regionId !== null || filters.caught !== 'all';

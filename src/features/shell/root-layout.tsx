@@ -2,11 +2,12 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { openPackAtom } from '@/data/content/open-pack';
 import { PatResets } from '@/data/personal/pat-resets';
 import { DialogHost } from '@/ui/dialogs';
+import { NavigationTurns } from '@/ui/navigation-turns';
 import { themes } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { useWideWindow } from '@/ui/use-wide-window';
@@ -21,18 +22,19 @@ export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
   const packId = useAtomValue(openPackAtom)?.catalog.pack.id;
   const { colors } = useUnistyles().theme;
   const wide = useWideWindow();
+  const { fontScale } = useWindowDimensions();
   const opened = launch.status === 'ready';
   const usable = opened && packId !== undefined;
 
-  // Another pack has other ids, so its screens start afresh.
+  // Another pack has other ids, and another text size other layouts, so the screens start afresh.
   const guard = ({ children }: { children: ReactNode }): ReactElement =>
-    usable ? <ScreenBoundary key={packId}>{children}</ScreenBoundary> : <View />;
+    usable ? <ScreenBoundary key={`${packId} ${fontScale}`}>{children}</ScreenBoundary> : <View />;
 
   return (
     <View style={[styles.app, wide && styles.wideApp]}>
       <StatusBar style={colors.text === themes.dark.colors.text ? 'light' : 'dark'} />
       {/* First for the keyboard, also where it is drawn last: a list may hold thousands of links. */}
-      {usable && <TabBar rail={wide} />}
+      {usable && <TabBar key={fontScale} rail={wide} />}
       <View role="main" style={styles.main}>
         <Stack
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
@@ -48,7 +50,8 @@ export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
       </View>
       {opened && <ChosenTheme />}
       {opened && <SavingMarker />}
-      {usable && <PatResets key={packId} />}
+      {usable && <PatResets key={`${packId} ${fontScale}`} />}
+      <NavigationTurns />
       <DialogHost />
     </View>
   );

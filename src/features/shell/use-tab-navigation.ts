@@ -1,4 +1,5 @@
-import { router, useRootNavigationState } from 'expo-router';
+import { router, useNavigationContainerRef, useRootNavigationState } from 'expo-router';
+import { afterNavigation } from '@/ui/navigation-turns';
 
 interface StackRoute {
   name: string;
@@ -15,17 +16,23 @@ function tabOf({ name, state }: StackRoute): string | undefined {
   return tab === 'index' ? '/' : `/${tab}`;
 }
 
+const stackOf = (state: StackRoute['state']): StackRoute[] => state?.routes[0]?.state?.routes ?? [];
+
 /** The path of the tab to light, and the way to a tab. A screen without a tab has that of the screen beneath it. */
 export function useTabNavigation(): { current: string; open: (path: string) => void } {
-  const root: StackRoute | undefined = useRootNavigationState().routes[0];
-  const stack = root?.state?.routes ?? [];
-  const current = stack.flatMap((route) => tabOf(route) ?? []).pop() ?? '/';
+  const navigator = useNavigationContainerRef();
+  const current =
+    stackOf(useRootNavigationState())
+      .flatMap((route) => tabOf(route) ?? [])
+      .pop() ?? '/';
 
   // Links stack more tabs above the first ones, but only those hold the player's scroll positions.
-  const open = (path: string): void => {
-    if (stack.length > 1) router.dismissAll();
-    if (stack[0]?.name !== TABS_ROUTE) router.replace(path);
-    else if (tabOf(stack[0]) !== path) router.navigate(path);
-  };
+  const open = (path: string): void =>
+    afterNavigation(() => {
+      const stack = stackOf(navigator.getRootState());
+      if (stack.length > 1) router.dismissAll();
+      if (stack[0]?.name !== TABS_ROUTE) router.replace(path);
+      else if (tabOf(stack[0]) !== path) router.navigate(path);
+    });
   return { current, open };
 }

@@ -1,0 +1,20 @@
+import { expect, type Locator } from '@playwright/test';
+
+/** More than this, and nobody would get there. */
+const MAX_TABS = 40;
+
+/** Reaches the control with the Tab key alone. */
+export async function tabTo(target: Locator, tab = 'Tab'): Promise<void> {
+  await expect(target).toBeVisible();
+  for (let tabs = 0; tabs < MAX_TABS; tabs++) {
+    if (await target.evaluate((element) => element === document.activeElement)) break;
+    await target.page().keyboard.press(tab);
+  }
+  await expect(target).toBeFocused();
+  await expect(target).toBeInViewport();
+}
+
+export async function operate(target: Locator, key = 'Enter', tab = 'Tab'): Promise<void> {
+  await tabTo(target, tab);
+  await target.page().keyboard.press(key);
+}
