@@ -5,6 +5,7 @@ import { type ReactNode, startTransition, useDeferredValue, useState } from 'rea
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { LongList } from '@/platform/long-list';
+import { foldWords, matchesWords } from '@/schema/fold';
 import { EmptyState } from './empty-state';
 import { Icon } from './icon';
 import { Fill } from './layout';
@@ -47,11 +48,16 @@ export function Picker<Item extends Named>({
   onClose,
 }: PickerProps<Item>): ReactNode {
   const [typed, setTyped] = useState('');
-  const matches = useNameFilter(items, typed, nameOf);
-  const shown = useDeferredValue(matches);
+  const matches = useNameFilter(items, useDeferredValue(typed), nameOf);
   const pick = (item: Item): void => {
     onClose();
     startTransition(() => onPick(item));
+  };
+  // Not from `matches`, which may be a key behind.
+  const pickFirstMatch = (): void => {
+    const words = foldWords(typed);
+    const first = words.length > 0 && items.find(({ name }) => matchesWords(foldWords(name), words));
+    if (first) pick(first);
   };
   const row = (item: Item): ReactNode => (
     <ListRow
@@ -75,15 +81,10 @@ export function Picker<Item extends Named>({
   return (
     <Sheet title={title} onClose={onClose} tall>
       <View style={styles.search}>
-        <SearchField
-          label="Find by name"
-          value={typed}
-          onChangeText={setTyped}
-          onSubmitEditing={() => typed !== '' && matches[0] && pick(matches[0])}
-        />
+        <SearchField label="Find by name" value={typed} onChangeText={setTyped} onSubmitEditing={pickFirstMatch} />
       </View>
       <LongList
-        items={shown}
+        items={matches}
         keyOf={(item) => item.id}
         renderItem={row}
         empty={<EmptyState icon={SearchX} title="No results" message="Try the start of another word." />}

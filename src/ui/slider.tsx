@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
 import { RangeInput } from '@/platform/range-input';
 import { IconButton } from './button';
@@ -20,7 +20,14 @@ interface SliderProps {
 }
 
 /** A whole number in a range, with steppers for the last few steps. */
-export function Slider({ label, value, min, max, unit = '', onChange }: SliderProps): ReactNode {
+export function Slider({ label, min, max, unit = '', ...props }: SliderProps): ReactNode {
+  // The thumb and its number follow the finger at once, and whatever depends on them in the background.
+  const [value, show] = useOptimistic(props.value);
+  const onChange = (next: number): void =>
+    startTransition(() => {
+      show(next);
+      props.onChange(next);
+    });
   const colors = useColors();
   return (
     <View>
