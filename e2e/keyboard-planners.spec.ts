@@ -1,8 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { ARENA_PACK } from '@test/battle-packs';
 import { plannerPack } from '@test/planner-pack';
-import { operate } from './support/keyboard';
+import { expectAccessibleSheet, operate } from './support/keyboard';
 import { expect, reload, test } from './support/test';
 
 test.use({ isMobile: false, hasTouch: false });
@@ -14,12 +13,6 @@ const link = (page: Page, name: string | RegExp) => page.getByRole('link', { nam
 async function typeInto(field: Locator, text: string): Promise<void> {
   await operate(field, 'ControlOrMeta+A');
   await field.page().keyboard.type(text);
-}
-
-async function expectAccessibleSheet(page: Page): Promise<void> {
-  await expect(page.getByRole('dialog')).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
 }
 
 async function closeSheet(page: Page): Promise<void> {

@@ -1,4 +1,4 @@
-import { operate, tabTo } from './support/keyboard';
+import { expectAccessibleSheet, operate, tabTo } from './support/keyboard';
 import { expect, test } from './support/test';
 
 test.use({ hasTouch: false, isMobile: false });
@@ -21,6 +21,7 @@ test('by keyboard: a creature far down the Dex, its level, its catch chance, and
   await operate(app.getByRole('button', { name: /^Pod:/ }));
   await expect(app.getByRole('button', { name: 'Close' })).toBeFocused();
   await tabTo(app.getByRole('searchbox'));
+  await expectAccessibleSheet(app);
   await keyboard.type('star');
   await keyboard.press('Enter');
   await expect(app.getByTestId('catch-chance')).toHaveText('100%');
@@ -52,7 +53,7 @@ test('by keyboard: the tabs come first, then a search, its entry, Settings and a
   await tabTo(app.getByRole('button', { name: 'Export a backup' }));
   await Promise.all([app.waitForEvent('download'), keyboard.press('Enter')]);
   await operate(app.getByRole('button', { name: 'Clear personal data' }));
-  await expect(app.getByRole('dialog')).toBeVisible();
+  await expectAccessibleSheet(app);
   await keyboard.press('Escape');
   await expect(app.getByRole('button', { name: 'Clear personal data' })).toBeFocused();
 });
