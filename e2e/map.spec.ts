@@ -1,16 +1,8 @@
 import type { Page } from '@playwright/test';
 import { mapPack } from '@test/map-pack';
 import sharp from 'sharp';
+import { button, middleOf, position, tick } from './support/map';
 import { expect, reload, test } from './support/test';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const tick = (page: Page, name: string) => page.getByRole('checkbox', { name: `Done: ${name}` });
-const position = (page: Page) => page.getByTestId('map position');
-
-async function middleOf(page: Page) {
-  const { x, y, width, height } = (await page.getByTestId('map').boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2, width };
-}
 
 /** Where the image's red mark is on screen, and how wide it is, with the markers above it hidden. */
 async function findRedMark(page: Page) {

@@ -18,8 +18,8 @@ export interface FilterProps {
   change: MapActions['change'];
 }
 
-/** A toggle for each type that the layer has, with how many of its markers there are to show. */
-export function FilterBar({ markers, settings, change }: FilterProps): ReactNode {
+/** A toggle for each type that the layer has, with how many of its markers there are to show. `children` go first. */
+export function FilterBar({ markers, settings, change, children }: FilterProps & { children: ReactNode }): ReactNode {
   const { search, hideDone } = settings;
   const { hiddenTypes } = search ?? settings;
   const types = MARKER_TYPES.filter((type) => markers.byType.has(type));
@@ -29,6 +29,7 @@ export function FilterBar({ markers, settings, change }: FilterProps): ReactNode
   return (
     <View style={styles.bar}>
       <ChipStrip label="Marker types">
+        {children}
         <Chip label={allShown ? 'Hide all' : 'Show all'} onPress={() => hide(allShown ? [...MARKER_TYPES] : [])} />
         {types.map((type) => {
           const { done = 0, total = 0 } = markers.byType.get(type) ?? {};

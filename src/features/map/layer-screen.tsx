@@ -13,6 +13,7 @@ import type { Point } from '@/schema/map-index';
 import { mapPinRecords } from '@/schema/personal/map';
 import { IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
+import { space } from '@/ui/theme';
 import { FilterBar } from './filter-bar';
 import { MapButtons, MapChoices } from './map-controls';
 import { MapPanel } from './map-panels';
@@ -20,57 +21,67 @@ import { MapSheet } from './map-sheets';
 import { MapView, type MapViewHandle } from './map-view';
 import { MarkerList } from './marker-list';
 import { roundPoint } from './marker-text';
-import type { Scene, SpriteTarget } from './sprites';
+import type { Scene, Selection, SpriteTarget } from './sprites';
+import { useCramped } from './use-cramped';
 import type { MapState } from './use-map-state';
 import { useOpenSheet } from './use-open-sheet';
 import { useRoute } from './use-route';
 
 /** One layer of the map, as a map or as a list, with its filters, panels and sheets. */
 export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapState }): ReactNode {
-  const { settings, selection, actions } = state;
+  const { settings, actions } = state;
   const { layer } = index;
   const { folder } = useOpenPack();
   const markers = useFilteredMarkers(index, settings);
   const allPins = useRecords(mapPinRecords);
   const pins = new Map([...allPins].filter(([, pin]) => pin.layerId === layer.id));
   const route = useRoute(markers);
+  // A deleted pin, or a marker that an update removed, is no longer selected.
+  const exists = ({ kind, id }: Selection): boolean =>
+    kind === 'pin' ? pins.has(id) : index.positionOf(id) !== undefined;
+  const selection = state.selection && exists(state.selection) ? state.selection : null;
   const scene: Scene = { markers, pins, selection, route: route?.drawing };
   const [sheet, setSheet] = useOpenSheet();
+  const choosingSpot = sheet?.kind === 'routeStart';
   const asList = useDeferredValue(settings.asList);
+  // With too little room, every control but the zoom joins the one line that scrolls.
+  const cramped = useCramped();
   const map = useRef<MapViewHandle>(null);
 
   const onTap = (target: SpriteTarget | null, point: Point): void => {
-    if (sheet?.kind === 'routeStart') setSheet({ kind: 'route', goal: sheet.goal, spot: roundPoint(layer, point) });
+    if (choosingSpot) setSheet({ kind: 'route', goal: sheet.goal, spot: roundPoint(layer, point) });
     else if (target?.kind === 'cluster') setSheet({ kind: 'stack', members: target.members });
     else {
       actions.select(target);
       if (target) actions.steer(layer.id, { point, closeUp: false });
     }
   };
+  const tools = (
+    <>
+      <IconButton label="Plan a route" icon={Route} onPress={() => setSheet({ kind: 'route' })} />
+      <IconButton label="Find on this map" icon={Search} onPress={() => setSheet({ kind: 'find' })} />
+      <IconButton
+        label={asList ? 'Show as map' : 'Show as list'}
+        icon={asList ? MapGlyph : List}
+        onPress={() => actions.change({ asList: !asList })}
+      />
+    </>
+  );
+  const filter = { markers, settings, change: actions.change };
+  const choices = <MapChoices {...filter} setSheet={setSheet} floating={!asList && !cramped} />;
   return (
-    <Screen
-      title="Map"
-      width="full"
-      actions={
-        <>
-          <IconButton label="Plan a route" icon={Route} onPress={() => setSheet({ kind: 'route' })} />
-          <IconButton label="Find on this map" icon={Search} onPress={() => setSheet({ kind: 'find' })} />
-          <IconButton
-            label={asList ? 'Show as map' : 'Show as list'}
-            icon={asList ? MapGlyph : List}
-            onPress={() => actions.change({ asList: !asList })}
-          />
-        </>
-      }
-    >
-      <FilterBar markers={markers} settings={settings} change={actions.change} />
+    <Screen title="Map" width="full" actions={!cramped && tools}>
+      <FilterBar {...filter}>
+        {cramped && tools}
+        {cramped && choices}
+      </FilterBar>
       <View style={styles.stage}>
         {!asList && (
           <MapView
             key={`${folder}/${layer.id}`}
             ref={map}
             scene={scene}
-            choosingSpot={sheet?.kind === 'routeStart'}
+            choosingSpot={choosingSpot}
             request={state.request?.layerId === layer.id ? state.request.request : null}
             onRequestFollowed={actions.withdrawRequest}
             onMoved={actions.forgetLink}
@@ -80,13 +91,13 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
           />
         )}
         <View style={styles.clearOfPanel}>
-          <MapChoices markers={markers} settings={settings} change={actions.change} setSheet={setSheet} />
+          {!cramped && <View style={styles.choices}>{choices}</View>}
           {asList ? (
             <MarkerList key={layer.id} markers={markers} actions={actions} />
           ) : (
             <MapButtons
               markers={markers}
-              onAddPin={() => setSheet({ kind: 'pin' })}
+              onAddPin={selection || route || choosingSpot ? null : () => setSheet({ kind: 'pin' })}
               onZoom={(factor) => map.current?.zoom(factor)}
             />
           )}
@@ -100,5 +111,13 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
-  clearOfPanel: { flex: 1, justifyContent: 'space-between', overflow: 'hidden', pointerEvents: 'box-none' },
+  clearOfPanel: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    padding: space.md,
+    paddingBottom: space.sm,
+    pointerEvents: 'box-none',
+  },
 });

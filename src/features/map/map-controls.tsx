@@ -18,6 +18,7 @@ import { Text } from '@/ui/text';
 import { FLOATING_SHADOW, radius, space } from '@/ui/theme';
 import type { FilterProps } from './filter-bar';
 import { formatPoint, formatProgress } from './marker-text';
+import { useCramped } from './use-cramped';
 import type { SetSheet } from './use-open-sheet';
 import { useViewMiddle } from './use-view-middle';
 
@@ -32,32 +33,37 @@ function SearchFilter({ target, onClear }: { target: MapTarget; onClear: () => v
   return name !== undefined && <ActiveFilter name={name} onClear={onClear} />;
 }
 
-/** The layer, the progress and the filters in force, along the top of the map or the list. */
-export function MapChoices({ markers, settings, change, setSheet }: FilterProps & { setSheet: SetSheet }): ReactNode {
+interface MapChoicesProps extends FilterProps {
+  setSheet: SetSheet;
+  /** Over the map's picture. */
+  floating: boolean;
+}
+
+/** The layer, the progress and the filters in force. */
+export function MapChoices({ markers, settings, change, setSheet, floating }: MapChoicesProps): ReactNode {
   const { search, regionId, asList } = settings;
   const { regionById } = useCatalog();
   const { layer } = markers.index;
   const total = markers.matching.length;
+  const look = floating ? styles.floating : null;
   const progress = formatProgress({ done: total - markers.remaining.length, total });
   return (
-    <View style={[styles.top, styles.seeThrough]}>
+    <>
       <Button
         label={layer.name}
         aria-label={`Map: ${layer.name}`}
         icon={Layers}
         onPress={() => setSheet({ kind: 'layers' })}
-        style={styles.floating}
+        style={look}
       />
       <Button
         label={progress}
         aria-label={`Progress: ${progress} done`}
         icon={ListChecks}
         onPress={() => setSheet({ kind: 'progress' })}
-        style={styles.floating}
+        style={look}
       />
-      {asList && (
-        <IconButton label="Add pin" icon={Flag} onPress={() => setSheet({ kind: 'pin' })} style={styles.floating} />
-      )}
+      {asList && <IconButton label="Add pin" icon={Flag} kind="secondary" onPress={() => setSheet({ kind: 'pin' })} />}
       {search && <SearchFilter target={search.target} onClear={() => change({ search: null })} />}
       {regionId !== null && (
         <ActiveFilter
@@ -65,32 +71,36 @@ export function MapChoices({ markers, settings, change, setSheet }: FilterProps 
           onClear={() => change({ regionId: null })}
         />
       )}
-    </View>
+    </>
   );
 }
+
+const isEmpty = ({ complete, shown }: LayerMarkers): boolean => complete && shown.length === 0;
 
 function Position({ markers }: { markers: LayerMarkers }): ReactNode {
   const middle = useViewMiddle(markers.index.layer);
   return (
     <Text variant="label" testID="map position" style={styles.position}>
-      {markers.complete && markers.shown.length === 0 ? 'No markers to show' : formatPoint(middle)}
+      {isEmpty(markers) ? 'No markers to show' : formatPoint(middle)}
     </Text>
   );
 }
 
 interface MapButtonsProps {
   markers: LayerMarkers;
-  onAddPin: () => void;
+  /** Null beside a panel, which leaves no room for the button. */
+  onAddPin: (() => void) | null;
   onZoom: (factor: number) => void;
 }
 
 /** Along the bottom of the map. */
 export function MapButtons({ markers, onAddPin, onZoom }: MapButtonsProps): ReactNode {
+  const cramped = useCramped();
   return (
     <View style={[styles.bottom, styles.seeThrough]}>
-      <Position markers={markers} />
-      <View style={[styles.buttons, styles.seeThrough]}>
-        <IconButton label="Add pin" icon={Flag} onPress={onAddPin} style={styles.floating} />
+      {(!cramped || isEmpty(markers)) && <Position markers={markers} />}
+      <View style={[styles.buttons, cramped && styles.inLine, styles.seeThrough]}>
+        {onAddPin && <IconButton label="Add pin" icon={Flag} onPress={onAddPin} style={styles.floating} />}
         <IconButton label="Zoom in" icon={Plus} onPress={() => onZoom(2)} style={styles.floating} />
         <IconButton label="Zoom out" icon={Minus} onPress={() => onZoom(0.5)} style={styles.floating} />
       </View>
@@ -98,21 +108,20 @@ export function MapButtons({ markers, onAddPin, onZoom }: MapButtonsProps): Reac
   );
 }
 
-const floating = { boxShadow: FLOATING_SHADOW, pointerEvents: 'auto' } as const;
-
 const styles = StyleSheet.create(({ colors }) => ({
   seeThrough: { pointerEvents: 'box-none' },
-  top: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.md, paddingBottom: space.sm },
   bottom: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
+    gap: space.sm,
+    marginTop: 'auto',
     padding: space.md,
     paddingTop: 0,
   },
-  buttons: { gap: space.sm },
-  floating: { ...floating, backgroundColor: colors.surface },
-  active: { ...floating, backgroundColor: colors.accentSoft },
+  buttons: { gap: space.sm, marginLeft: 'auto' },
+  inLine: { flexDirection: 'row' },
+  floating: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
+  active: { backgroundColor: colors.accentSoft },
   position: {
     flexShrink: 1,
     paddingHorizontal: space.sm,

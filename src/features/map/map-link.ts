@@ -7,8 +7,8 @@ import { choosePlace, type MarkerPlace } from '@/rules/map-places';
 import { type EntryKey, entryKey } from '@/schema/entry-key';
 import type { MapLayer } from '@/schema/map';
 import type { MapSettings } from '@/schema/personal/map';
-import type { CameraRequest } from './map-view';
 import type { Selection } from './sprites';
+import type { CameraRequest } from './use-steering';
 
 export const LINK_PARAMS = ['layer', 'marker', 'creature', 'item', 'region'] as const;
 

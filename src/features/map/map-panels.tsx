@@ -26,7 +26,7 @@ export function MapPanel({ scene, route, sheet, setSheet, actions }: MapPanelPro
     return (
       <Panel
         title="Where do you start?"
-        subtitle="Tap the spot on the map. With a keyboard, move the map and press Enter."
+        subtitle="Tap the spot on the map."
         look="pin"
         closeLabel="Cancel"
         onClose={() => setSheet({ kind: 'route', goal: sheet.goal })}

@@ -92,7 +92,7 @@ export function MapSheet({ sheet, setSheet, scene, settings, actions }: MapSheet
           onStarted={(stops) => {
             actions.select(null);
             const box = boxAroundMarkers(index, Uint32Array.from(stops));
-            if (box) actions.steer(layer.id, { box });
+            if (box) actions.steer(layer.id, { box, clearOfPanel: true });
           }}
           onClose={close}
         />

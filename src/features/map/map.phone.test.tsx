@@ -44,6 +44,39 @@ test('a route for the needs names what the markers cannot supply', async () => {
   expect(screen.getByText(/^1 × Gem\. Too few markers are left here/)).toBeOnTheScreen();
 });
 
+test('a shortfall names the other maps that have the item', async () => {
+  const isle = mapPack();
+  const withCave = buildPack({
+    ...isle,
+    'maps.csv': `${isle['maps.csv']}cave,Cave,isle.svg,0,100,0,100\n`,
+    'markers.csv': `${isle['markers.csv']}\ndeep,cave,chest,Deep Chest,20,20,,,loot,never`,
+  });
+  await renderApp('/needs?add=materials:gem', { pack: withCave });
+  await fireEvent.press(await screen.findByRole('link', { name: 'Plan a route' }));
+  expect(await screen.findByText(/^1 × Gem\. Too few markers .* It also drops in Cave\.$/)).toBeOnTheScreen();
+});
+
+test("stepping back unticks the route's own stop, and passes over one that was ticked by hand", async () => {
+  const stopName = () => screen.getByRole('heading', { name: /Chest$/ }).children[0];
+  await renderApp('/map?item=materials:gem', { pack });
+  await screen.findByRole('button', { name: 'Progress: 0/3 done' });
+  await press('Plan a route');
+  await press('Start route');
+  await press('Done, next');
+  await screen.findByText('Stop 2 of 3');
+  const byHand = stopName();
+  await press('Show as list');
+  const box = () => screen.findByRole('checkbox', { name: new RegExp(`^Done: ${byHand}`) });
+  await fireEvent.press(await box());
+  await screen.findByText('Stop 3 of 3');
+
+  await press('Undo last stop');
+  await screen.findByText('Stop 1 of 3');
+  await screen.findByRole('button', { name: 'Progress: 1/3 done' });
+  expect(await box()).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Undo last stop' })).toBeDisabled();
+});
+
 test('a stop that was ticked from its own sheet stays behind after it respawns', async () => {
   await renderApp('/map?item=materials:ore', { pack });
   await screen.findByRole('button', { name: 'Progress: 0/1 done' });

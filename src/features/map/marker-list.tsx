@@ -104,9 +104,11 @@ export function MarkerList({ actions, ...props }: MarkerListProps): ReactNode {
         rowHeight={76}
         onEndReached={more}
         header={
-          <Text variant="caption" tone="muted" style={styles.note}>
-            {`${formatCount(shown.length, 'marker')}, nearest to ${formatPoint({ x, y })} first`}
-          </Text>
+          shown.length > 0 && (
+            <Text variant="caption" tone="muted" style={styles.note}>
+              {`${formatCount(shown.length, 'marker')}, nearest to ${formatPoint({ x, y })} first`}
+            </Text>
+          )
         }
         footer={
           <View style={styles.note}>

@@ -47,6 +47,33 @@ test('acceptance check 6: a tap on a chest lists its drops, and a tap beside it 
   expect(screen.queryByText('X -500, Y 250')).toBeNull();
 });
 
+test('a route starts from a spot that is tapped', async () => {
+  await renderApp('/map', { pack });
+  await layOut();
+  await press('Plan a route');
+  await press(/^Start from/);
+  await press(/^Choose a spot on the map/);
+  await screen.findByRole('heading', { name: 'Where do you start?' });
+  await tap(100, 450);
+  await button(/The spot you chose \(X -500, Y -750\)/);
+  await press('Start route');
+  expect(await screen.findByText(/^Walk a distance of (901|1,000) to/)).toBeOnTheScreen();
+});
+
+test('a flick carries the map on after the finger has left', async () => {
+  await renderApp('/map', { pack });
+  await layOut();
+  await drawn('marker/oak');
+  await act(async () =>
+    fireGestureHandler(
+      getByGestureTestId('camera pan'),
+      [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, velocityX: -400, velocityY: 0 })),
+    ),
+  );
+  // A quarter of a second's worth of that speed.
+  expect(await screen.findByText('X 500, Y 0', {}, { timeout: 3000 })).toBeOnTheScreen();
+});
+
 test('markers on one spot are offered as a list, and a daily one is back on the next game day', async () => {
   const clusterShows = async (count) =>
     within(await drawn(/^cluster/)).findByText(count, { includeHiddenElements: true });

@@ -12,6 +12,8 @@ import { useLatest } from '@/ui/use-latest';
 import { useWideWindow } from '@/ui/use-wide-window';
 import { holdAttention } from './panel-attention';
 import { MarkerIcon, type MarkerLook } from './pictures';
+import { useCramped } from './use-cramped';
+import { useSwipeDown } from './use-swipe-down';
 
 const HEIGHT_SHARE = 0.58;
 const SIDE_WIDTH = 380;
@@ -31,40 +33,53 @@ interface PanelProps {
   title: string;
   subtitle: string;
   look: MarkerLook;
+  /** For a panel whose closing means more than that. A swipe then does not close it. */
   closeLabel?: string;
   onClose: () => void;
   children?: ReactNode;
 }
 
 /** The bottom sheet, or a card at the side of a wide window. The map stays live, so the next marker is one tap away. */
-export function Panel({ title, subtitle, look, closeLabel = 'Close', onClose, children }: PanelProps): ReactNode {
+export function Panel({ title, subtitle, look, closeLabel, onClose, children }: PanelProps): ReactNode {
   const wide = useWideWindow();
   const panel = useRef<ViewInstance>(null);
-  const close = useLatest(onClose);
-  useFocusEffect(useCallback(() => holdAttention(panel.current, () => close.current()), [close]));
+  const latest = useLatest(onClose);
+  const close = useCallback(() => latest.current(), [latest]);
+  useFocusEffect(useCallback(() => holdAttention(panel.current, close), [close]));
+  const [pulled, handle] = useSwipeDown(close);
+  const swipes = !wide && closeLabel === undefined;
+  // A header in large text can fill the panel, and must then scroll away.
+  const cramped = useCramped();
+  const header = (
+    <Row gap="md" style={styles.header}>
+      {!cramped && <MarkerIcon look={look} size={40} />}
+      <Fill>
+        <Heading>{title}</Heading>
+        <Text variant="caption" tone="muted">
+          {subtitle}
+        </Text>
+      </Fill>
+      <IconButton label={closeLabel ?? 'Close'} icon={X} onPress={onClose} style={styles.close} />
+    </Row>
+  );
   return (
     <View
       ref={panel}
       role="dialog"
       aria-label={title}
       tabIndex={-1}
-      style={[styles.panel, wide ? styles.side : styles.bottom]}
+      style={[styles.panel, wide ? styles.side : styles.bottom, { transform: [{ translateY: pulled }] }]}
     >
-      <ScrollView tabIndex={0}>
-        <View style={styles.content}>
-          <Row gap="md">
-            <MarkerIcon look={look} size={40} />
-            <Fill>
-              <Heading>{title}</Heading>
-              <Text variant="caption" tone="muted">
-                {subtitle}
-              </Text>
-            </Fill>
-            <IconButton label={closeLabel} icon={X} onPress={onClose} style={styles.close} />
-          </Row>
-          {children}
-        </View>
-      </ScrollView>
+      <View testID="panel handle" {...(swipes && handle)} style={swipes ? styles.handle : styles.top}>
+        {swipes && <View style={styles.grip} />}
+        {!cramped && header}
+      </View>
+      {(cramped || children) && (
+        <ScrollView tabIndex={0}>
+          {cramped && header}
+          <View style={styles.content}>{children}</View>
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -73,6 +88,17 @@ const styles = StyleSheet.create(({ colors }) => ({
   panel: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW, _web: { outlineStyle: 'none' } },
   bottom: { maxHeight: `${HEIGHT_SHARE * 100}%`, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   side: { ...leaf, position: 'absolute', left: space.md, bottom: space.md, width: SIDE_WIDTH, maxHeight: '80%' },
-  content: { gap: space.md, padding: space.lg, paddingTop: space.md },
+  top: { paddingTop: space.md },
+  handle: { _web: { touchAction: 'none', userSelect: 'none', cursor: 'grab' } },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  header: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
   close: { alignSelf: 'flex-start', marginRight: -space.sm },
 }));

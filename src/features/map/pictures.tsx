@@ -51,8 +51,19 @@ export const markerPicture: (look: MarkerLook) => Picture = memoize((look: Marke
 export const HALO: Picture = {
   size: 46,
   shapes: [
-    { path: circle(18), stroke: mapColors.ink, strokeWidth: 8 },
+    { path: circle(18), fill: mapColors.ink, stroke: mapColors.ink, strokeWidth: 8 },
     { path: circle(18), stroke: mapColors.paper, strokeWidth: 4 },
+  ],
+};
+
+const CROSS = 'M-16 0h10M6 0h10M0-16v10M0 6v10';
+
+/** Marks the middle of the view. */
+export const CROSSHAIR: Picture = {
+  size: 36,
+  shapes: [
+    { path: CROSS, stroke: mapColors.ink, strokeWidth: 5 },
+    { path: CROSS, stroke: mapColors.paper, strokeWidth: 2 },
   ],
 };
 

@@ -57,7 +57,7 @@ function NeededDrops({ tableId }: { tableId: string }): ReactNode {
 }
 
 function describeLeg(index: MarkerIndex, { via, to, walked }: Leg): string {
-  const walk = `to ${formatPoint(to)} (distance ${formatNumber(Math.round(walked))}).`;
+  const walk = `a distance of ${formatNumber(Math.round(walked))} to\n${formatPoint(to)}`;
   return via === null ? `Walk ${walk}` : `Fast travel to ${index.factAt('name', via)}, then walk ${walk}`;
 }
 

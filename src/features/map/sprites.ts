@@ -1,12 +1,13 @@
 import { minBy } from 'es-toolkit/array';
 import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
 import { type CellWindow, MIN_CELL_POINTS } from '@/rules/map-camera';
+import { placeLabels } from '@/rules/map-labels';
 import { clusterMarkers } from '@/rules/marker-clusters';
 import type { Positions } from '@/rules/marker-index';
 import type { MapLayer } from '@/schema/map';
 import { cellSide, type Point, toPixel } from '@/schema/map-index';
 import type { MapPin } from '@/schema/personal/map';
-import { mapColors, TOUCH_TARGET } from '@/ui/theme';
+import { mapColors } from '@/ui/theme';
 import { clusterPicture, HALO, markerPicture, type Picture, ROUTE_STOP } from './pictures';
 
 /** What a panel can be open for. */
@@ -54,10 +55,9 @@ export interface Scene {
 
 const DONE_OPACITY = 0.45;
 const LABEL_SIZE = 13;
-const LABEL_POINTS_PER_LETTER = 7;
-const LABEL_SHIFTS = [0, -8, 8, -16, 16, -24, 24, -32, 32];
-/** More than a screen can show legibly. */
-const MAX_LABELS = 40;
+const LABEL_POINTS_PER_LETTER = 6.5;
+/** A picture is round and does not fill its square. */
+const PICTURE_SLACK = 5;
 
 /** At most four characters, which is what a cluster has room for. */
 function formatClusterCount(count: number): string {
@@ -90,28 +90,21 @@ function selectedSprite({ markers, pins, selection }: Scene): Sprite | undefined
   return position === undefined ? undefined : markerSprite(markers, position);
 }
 
-/** Moves each label up or down to where it meets the fewest markers. Of two that overlap, the pack's first stays. */
-function placeLabels(labels: Sprite[], things: Sprite[], pixelsPerPoint: number): Sprite[] {
-  const halfWidth = ({ picture, text }: Sprite): number =>
-    (picture?.size ?? (text?.value.length ?? 0) * LABEL_POINTS_PER_LETTER) / 2;
-  const inLine = (label: Sprite, other: Sprite): boolean =>
-    Math.abs(label.pixel.x - other.pixel.x) < (halfWidth(label) + halfWidth(other)) * pixelsPerPoint;
-  const level = (label: Sprite, other: Sprite): boolean =>
-    Math.abs(label.pixel.y - other.pixel.y) < ((LABEL_SIZE + (other.picture?.size ?? LABEL_SIZE)) / 2) * pixelsPerPoint;
-  const placed: Sprite[] = [];
-  for (const label of labels) {
-    const { x, y } = label.pixel;
-    const spots = LABEL_SHIFTS.map((shift) => ({ ...label, pixel: { x, y: y + shift * pixelsPerPoint } }));
-    const free = spots.filter((spot) => !placed.some((other) => level(spot, other) && inLine(spot, other)));
-    const inTheWay = things.filter((thing) => inLine(label, thing));
-    const best = minBy(free, (spot) => inTheWay.filter((thing) => level(spot, thing)).length);
-    if (best && placed.push(best) === MAX_LABELS) break;
-  }
-  return placed;
+function clearOfThings(labels: Sprite[], things: Sprite[], scale: number): Sprite[] {
+  const place = ({ pixel }: Sprite): Point => ({ x: pixel.x * scale, y: pixel.y * scale });
+  const names = labels.map((sprite) => {
+    const width = (sprite.text?.value.length ?? 0) * LABEL_POINTS_PER_LETTER;
+    return { ...place(sprite), width, height: LABEL_SIZE, sprite };
+  });
+  const discs = things.map((sprite) => {
+    const side = (sprite.picture?.size ?? 0) - PICTURE_SLACK;
+    return { ...place(sprite), width: side, height: side };
+  });
+  return placeLabels(names, discs).map(({ sprite, x, y }) => ({ ...sprite, pixel: { x: x / scale, y: y / scale } }));
 }
 
 /** Everything to draw over the tiles of a window. */
-export function spritesFor(scene: Scene, window: CellWindow): Sprite[] {
+export function spritesFor(scene: Scene, window: CellWindow, minScale: number): Sprite[] {
   const { index, shown, remaining } = scene.markers;
   const { layer } = index;
   const side = cellSide(layer.maxZoom, window.level);
@@ -149,7 +142,8 @@ export function spritesFor(scene: Scene, window: CellWindow): Sprite[] {
     ...Array.from(scene.pins, ([id, pin]) => pinSprite(layer, id, pin)).filter(near),
   ];
   return [
-    ...placeLabels(labels.filter(near), things, side / MIN_CELL_POINTS),
+    // At the widest zoom that draws these cells, where everything is closest together.
+    ...clearOfThings(labels.filter(near), things, Math.max(MIN_CELL_POINTS / side, minScale)),
     ...things.filter(({ key }) => key !== selected?.key),
     ...(selected ? [{ key: 'halo', pixel: selected.pixel, picture: HALO }, selected] : []),
     // Reversed, so that where stops overlap the earlier one is on top.
@@ -157,9 +151,9 @@ export function spritesFor(scene: Scene, window: CellWindow): Sprite[] {
   ];
 }
 
-/** The nearest sprite that a tap on `pixel` reaches; of two that are as near, the one on top. */
-export function spriteAt(sprites: readonly Sprite[], pixel: Point, scale: number): Sprite | undefined {
-  const distance = (sprite: Sprite): number => Math.hypot(sprite.pixel.x - pixel.x, sprite.pixel.y - pixel.y) * scale;
-  const reached = sprites.filter((sprite) => sprite.target && distance(sprite) <= TOUCH_TARGET / 2 + 2);
+/** The nearest sprite within `reach` pixels that means something; of two that are as near, the one on top. */
+export function spriteAt(sprites: readonly Sprite[], pixel: Point, reach: number): Sprite | undefined {
+  const distance = (sprite: Sprite): number => Math.hypot(sprite.pixel.x - pixel.x, sprite.pixel.y - pixel.y);
+  const reached = sprites.filter((sprite) => sprite.target && distance(sprite) <= reach);
   return minBy(reached.reverse(), distance);
 }

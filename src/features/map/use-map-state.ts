@@ -11,8 +11,8 @@ import { useRouteParams } from '@/ui/route-params';
 import { showToast } from '@/ui/toast';
 import { useLatest } from '@/ui/use-latest';
 import { type Destination, LINK_PARAMS, type MapLink, mapLinkQuery } from './map-link';
-import type { CameraRequest } from './map-view';
 import type { Selection } from './sprites';
+import type { CameraRequest } from './use-steering';
 
 export interface MapActions {
   change: (patch: Partial<MapSettings>) => void;
