@@ -1,4 +1,4 @@
-import { meanBy, range } from 'es-toolkit/math';
+import { clamp, meanBy, range } from 'es-toolkit/math';
 import { MARKER_TYPES, type MarkerType } from '@/schema/map';
 import { cellCode, cellSide, DEEPEST_LEVEL, type Point } from '@/schema/map-index';
 import { cellsOf, type CellWindow, MIN_CELL_POINTS, MIN_GAP_POINTS } from './map-camera';
@@ -58,8 +58,7 @@ export function clusterMarkers(
   const side = cellSide(index.layer.maxZoom, level);
   const pixelsPerPoint = side / MIN_CELL_POINTS;
   const inset = CLUSTER_INSET_POINTS * pixelsPerPoint;
-  const inside = (pixel: number, cell: number): number =>
-    Math.min(Math.max(pixel, cell * side + inset), (cell + 1) * side - inset);
+  const inside = (pixel: number, cell: number): number => clamp(pixel, cell * side + inset, (cell + 1) * side - inset);
   const markers: LoneMarker[] = [];
   const clusters: Cluster[] = [];
   for (const { column, row } of cellsOf(window)) {

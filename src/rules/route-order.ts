@@ -13,7 +13,7 @@ const LONGEST_MOVED_RUN = 3;
 /** Divided by the number of stops, it gives the restarts: many for a short route, whose every step shows. */
 const RESTART_BUDGET = 600;
 const MAX_RESTARTS = 30;
-const NOISE = 1e-9;
+export const NOISE = 1e-9;
 
 export function distance(from: Point, to: Point): number {
   return Math.sqrt((from.x - to.x) ** 2 + (from.y - to.y) ** 2);

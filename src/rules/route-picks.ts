@@ -1,5 +1,5 @@
 import type { Point } from '@/schema/map-index';
-import { distance, type FastTravel, jumpTo } from './route-order';
+import { distance, type FastTravel, jumpTo, NOISE } from './route-order';
 import type { Work } from './work';
 
 /** By item key. */
@@ -9,8 +9,6 @@ export interface Spot extends Point {
   /** What one visit is expected to give. Spots with one drop table share this object. */
   yields: Quantities;
 }
-
-const NOISE = 1e-9;
 
 /**
  * Spots whose expected yields cover the needs, as far as they can. Each step takes the spot that covers the greatest

@@ -15,7 +15,7 @@ export interface MapBounds {
 }
 
 /** A place name that the app draws on the map, at in-game coordinates. */
-export interface MapLabel {
+interface MapLabel {
   name: string;
   x: number;
   y: number;

@@ -29,7 +29,7 @@ import type { Point } from '@/schema/map-index';
 import { glideCamera, jumpCamera, type LiveCamera, readCamera } from './live-camera';
 
 /** Points are from the middle of the view. */
-export interface SurfaceListener {
+interface SurfaceListener {
   onTap: (point: Point) => void;
   onLongPress: (point: Point) => void;
   /** The player has begun to move the camera. */

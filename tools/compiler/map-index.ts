@@ -2,19 +2,18 @@ import { range } from 'es-toolkit/math';
 import type { MarkersTable } from '@/schema/content-tables';
 import { type LayerGeometry, MARKER_FACTS, type MarkerColumnsTable, pickArrayFor, pointCode } from '@/schema/map-index';
 import { groupBy, lookUp } from './collections';
+import { compareText } from './source/spelling';
 
 type IndexedLayer = LayerGeometry & { id: string };
-
-/** By UTF-16 unit, as the app's lookup compares. */
-const compareIds = (one: string, other: string): number => (one < other ? -1 : one > other ? 1 : 0);
 
 function indexLayer(layer: IndexedLayer, unsorted: readonly MarkersTable[]): MarkerColumnsTable[] {
   const coded = unsorted
     .map((marker) => ({ marker, code: pointCode(layer, marker) }))
-    .sort((one, other) => one.code - other.code || compareIds(one.marker.id, other.marker.id));
+    .sort((one, other) => one.code - other.code || compareText(one.marker.id, other.marker.id));
   const markers = coded.map(({ marker }) => marker);
   const ids = markers.map(({ id }) => id);
-  const byId = range(ids.length).sort((one, other) => compareIds(ids[one] ?? '', ids[other] ?? ''));
+  // By UTF-16 unit, as the app's lookup compares.
+  const byId = range(ids.length).sort((one, other) => compareText(ids[one] ?? '', ids[other] ?? ''));
   let idEnd = 0;
 
   const column = (

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { startTransition, useMemo } from 'react';
 import { gameDayOf } from '@/rules/game-day';
 import type { MarkerIndex } from '@/rules/marker-index';
 import { doneFlags, type GameClock } from '@/rules/respawn';
@@ -24,13 +24,13 @@ export function useDoneFlags(index: MarkerIndex): Uint8Array {
 export type SetMarkersDone = (ids: readonly string[], done: boolean) => () => void;
 
 export function useSetMarkersDone(): SetMarkersDone {
-  const ticks = useRecords(markerDoneRecords);
   const writer = useRecordWriter(markerDoneRecords);
   const reset = useDayReset();
   return (ids, done) => {
+    const ticks = writer.read();
     const doneAt = Date.now();
     const tick = { doneAt, day: gameDayOf(doneAt, reset) };
-    void (done ? writer.putAll(ids.map((id) => [id, tick])) : writer.remove(ids));
+    startTransition(() => void (done ? writer.putAll(ids.map((id) => [id, tick])) : writer.remove(ids)));
     return () => {
       void writer.remove(ids.filter((id) => !ticks.has(id)));
       void writer.putAll(

@@ -24,13 +24,20 @@ export function FilterBar({ markers, settings, change, children }: FilterProps &
   const { hiddenTypes } = search ?? settings;
   const types = MARKER_TYPES.filter((type) => markers.byType.has(type));
   const allShown = !types.some((type) => hiddenTypes.includes(type));
-  const hide = (hidden: MarkerType[]): void =>
-    change(search ? { search: { ...search, hiddenTypes: hidden } } : { hiddenTypes: hidden });
+  const hide = (next: (hidden: MarkerType[]) => MarkerType[]): void =>
+    change((current) =>
+      current.search
+        ? { search: { ...current.search, hiddenTypes: next(current.search.hiddenTypes) } }
+        : { hiddenTypes: next(current.hiddenTypes) },
+    );
   return (
     <View style={styles.bar}>
       <ChipStrip label="Marker types">
         {children}
-        <Chip label={allShown ? 'Hide all' : 'Show all'} onPress={() => hide(allShown ? [...MARKER_TYPES] : [])} />
+        <Chip
+          label={allShown ? 'Hide all' : 'Show all'}
+          onPress={() => hide(() => (allShown ? [...MARKER_TYPES] : []))}
+        />
         {types.map((type) => {
           const { done = 0, total = 0 } = markers.byType.get(type) ?? {};
           return (
@@ -39,8 +46,8 @@ export function FilterBar({ markers, settings, change, children }: FilterProps &
               label={`${TYPE_NAMES[type].many} ${formatNumber(hideDone ? total - done : total)}`}
               leading={<MarkerIcon look={type} size={24} />}
               selected={!hiddenTypes.includes(type)}
-              onPress={() => hide(xor(hiddenTypes, [type]))}
-              onLongPress={() => hide(xor(MARKER_TYPES, [type]))}
+              onPress={() => hide((hidden) => xor(hidden, [type]))}
+              onLongPress={() => hide(() => xor(MARKER_TYPES, [type]))}
             />
           );
         })}

@@ -2,7 +2,7 @@ import List from 'lucide-react-native/icons/list';
 import MapGlyph from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useDeferredValue, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useOpenPack } from '@/data/content/use-catalog';
@@ -43,7 +43,7 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
   const scene: Scene = { markers, pins, selection, route: route?.drawing };
   const [sheet, setSheet] = useOpenSheet();
   const choosingSpot = sheet?.kind === 'routeStart';
-  const asList = useDeferredValue(settings.asList);
+  const { asList } = settings;
   // With too little room, every control but the zoom joins the one line that scrolls.
   const cramped = useCramped();
   const map = useRef<MapViewHandle>(null);

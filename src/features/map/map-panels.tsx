@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { MarkerPanel } from './marker-panel';
 import { Panel } from './panel';
 import { PinPanel } from './pins';
@@ -19,7 +19,7 @@ interface MapPanelProps {
 /** The one panel that lies over the map: for choosing a start, else for what is selected, else for the route. */
 export function MapPanel({ scene, route, sheet, setSheet, actions }: MapPanelProps): ReactNode {
   const { index, done } = scene.markers;
-  const selection = useDeferredValue(scene.selection);
+  const { selection } = scene;
   const close = (): void => actions.select(null);
 
   if (sheet?.kind === 'routeStart') {

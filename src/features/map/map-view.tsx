@@ -47,7 +47,7 @@ function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): React
   const { live, initial, glide, interrupt } = useSteering(layer, stage, props);
   const cells = useCellWindow(stage, live, initial);
   const tiles = useMemo(() => tilesFor(layer.maxZoom, cells), [layer, cells]);
-  const sprites = spritesFor(scene, cells, stage.minScale);
+  const sprites = useMemo(() => spritesFor(scene, cells, stage.minScale), [scene, cells, stage]);
   const [aiming, setAiming] = useState(false);
   const latest = useLatest({ ...props, sprites });
 

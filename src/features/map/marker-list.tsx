@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCatalog } from '@/data/content/use-catalog';
@@ -37,8 +37,7 @@ interface MarkerListProps {
 }
 
 /** The player's pins, then the filtered markers, nearest first: the map's jobs without sight or a pointer. */
-export function MarkerList({ actions, ...props }: MarkerListProps): ReactNode {
-  const markers = useDeferredValue(props.markers);
+export function MarkerList({ markers, actions }: MarkerListProps): ReactNode {
   const { index, shown, done } = markers;
   const { x, y } = useViewMiddle(index.layer);
   const { regionById } = useCatalog();

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, startTransition, useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 import { dropTableQuery } from '@/data/content/map';
 import { useContent } from '@/data/content/use-content';
@@ -87,16 +87,21 @@ export function RoutePanel({ index, route: { saved, stops, current, previous }, 
   }, [current, saved.passed, setRoute]);
 
   const skip = (): void => setRoute((latest) => latest && { ...latest, passed: current + 1 });
-  const tick = (id: string): void => {
-    setDone([id], true);
-    setRoute((latest) => latest && { ...latest, passed: current + 1, tickedIds: union(latest.tickedIds ?? [], [id]) });
-  };
-  const stepBack = (): void => {
-    if (previous === null) return;
-    const id = saved.markerIds[previous]!;
-    if (saved.tickedIds?.includes(id)) setDone([id], false);
-    setRoute((latest) => latest && { ...latest, passed: previous, tickedIds: without(latest.tickedIds ?? [], id) });
-  };
+  // In one transition with the tick, so that no render sees the one without the other.
+  const tick = (id: string): void =>
+    startTransition(() => {
+      setDone([id], true);
+      setRoute(
+        (latest) => latest && { ...latest, passed: current + 1, tickedIds: union(latest.tickedIds ?? [], [id]) },
+      );
+    });
+  const stepBack = (): void =>
+    startTransition(() => {
+      if (previous === null) return;
+      const id = saved.markerIds[previous]!;
+      if (saved.tickedIds?.includes(id)) setDone([id], false);
+      setRoute((latest) => latest && { ...latest, passed: previous, tickedIds: without(latest.tickedIds ?? [], id) });
+    });
   const end = (): void => {
     setRoute(null);
     offerUndo('Route ended', () => setRoute(saved));

@@ -77,6 +77,9 @@ class Painter {
   constructor(private readonly live: LiveCamera) {}
 
   show(canvas: HTMLCanvasElement | null, sprites: readonly Sprite[]): void {
+    // A new canvas gets its memory at its first stroke. That and new bitmaps are kept out of the frame's task.
+    if (canvas !== this.canvas) canvas?.getContext('2d')?.clearRect(0, 0, 1, 1);
+    for (const { picture } of sprites) if (picture) bitmapOf(picture);
     this.canvas = canvas;
     this.sprites = sprites;
     this.paintSoon();
@@ -117,7 +120,9 @@ const withMargin = ({ width, height }: Size): Size => ({
 export const SpriteLayer: typeof contract.SpriteLayer = ({ sprites, live, view }) => {
   const canvas = useRef<HTMLCanvasElement>(null);
   const [painter] = useState(() => new Painter(live));
-  useLayoutEffect(() => painter.show(canvas.current, sprites), [painter, sprites, view]);
+  useEffect(() => painter.show(canvas.current, sprites), [painter, sprites]);
+  // A change of size clears a canvas.
+  useLayoutEffect(() => painter.paintSoon(), [painter, view]);
   // Unlike other text, a canvas is not drawn again when its font arrives.
   useEffect(() => {
     if (document.fonts.status === 'loading') void document.fonts.ready.then(painter.paintSoon);

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { readMarkerPlaces } from '@/data/content/map';
 import { useOpenPack } from '@/data/content/use-catalog';
 import { useContent } from '@/data/content/use-content';
@@ -14,13 +14,15 @@ import { type Destination, LINK_PARAMS, type MapLink, mapLinkQuery } from './map
 import type { Selection } from './sprites';
 import type { CameraRequest } from './use-steering';
 
+/** Each is rendered in the background, so that a large layer never holds up the touch that asked for it. */
 export interface MapActions {
-  change: (patch: Partial<MapSettings>) => void;
+  /** A function must be pure. It builds on a change that is not yet on screen. */
+  change: (patch: Partial<MapSettings> | ((current: MapSettings) => Partial<MapSettings>)) => void;
   /** Opens a panel, or closes it. */
   select: (selection: Selection | null) => void;
   /** Moves the camera, as soon as that layer is on screen. */
   steer: (layerId: string, request: CameraRequest) => void;
-  withdrawRequest: () => void;
+  withdrawRequest: (followed: CameraRequest) => void;
   /** Opens its panel and brings it into view. */
   openMarker: (index: MarkerIndex, position: number, view: { closeUp: boolean }) => void;
   openPin: (id: string, pin: MapPin, view: { closeUp: boolean }) => void;
@@ -75,19 +77,21 @@ export function useMapState(): MapState {
     };
     const change: MapActions['change'] = (patch) => {
       forgetLink();
-      setSettings((current) => ({ ...current, ...patch }));
+      startTransition(() =>
+        setSettings((current) => ({ ...current, ...(patch instanceof Function ? patch(current) : patch) })),
+      );
     };
     const select: MapActions['select'] = (next) => {
       forgetLink();
-      setSelection(next);
+      startTransition(() => setSelection(next));
     };
-    const steer: MapActions['steer'] = (layerId, next) => setRequest({ layerId, request: next });
+    const steer: MapActions['steer'] = (layerId, next) => startTransition(() => setRequest({ layerId, request: next }));
     return {
       forgetLink,
       change,
       select,
       steer,
-      withdrawRequest: () => setRequest(null),
+      withdrawRequest: (done) => setRequest((current) => (current?.request === done ? null : current)),
       openMarker: (index, position, { closeUp }) => {
         select({ kind: 'marker', id: index.idAt(position) });
         steer(index.layer.id, { point: index.pointAt(position), closeUp });

@@ -26,7 +26,7 @@ export type CameraRequest = { box: Box; clearOfPanel?: boolean } | { point: Poin
 export interface SteeringProps {
   /** Followed once, after which `onRequestFollowed` should withdraw it. */
   request: CameraRequest | null;
-  onRequestFollowed: () => void;
+  onRequestFollowed: (request: CameraRequest) => void;
   /** The camera has come to rest somewhere that no request asked for. */
   onMoved: () => void;
 }
@@ -83,7 +83,7 @@ export function useSteering(
     goal.current = { camera, byPlayer: false };
     glideCamera(live, camera);
     save(camera);
-    onRequestFollowed();
+    onRequestFollowed(wanted);
   });
   useEffect(() => {
     if (request) follow(request);
