@@ -1,5 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { mapPack } from '@test/map-pack';
+import { expectAccessibleSheet, operate, tabTo } from './support/keyboard';
 import { button, middleOf, position, tick } from './support/map';
 import { expect, reload, test } from './support/test';
 
@@ -43,6 +44,10 @@ test("a swipe down closes a marker's panel, and a tapped spot starts a route", a
   const panel = page.getByRole('dialog', { name: 'Oak Chest' });
   await expect(panel.getByRole('link', { name: 'North' })).toBeVisible();
   const { x, y } = (await panel.getByRole('heading', { name: 'Oak Chest' }).boundingBox())!;
+  await button(page, 'Mark done').tap();
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await button(page, 'Zoom out').tap();
+  await expect(page.getByTestId('toast')).toBeVisible();
   await swipe(page, { x, y }, { x: 0, y: 120 }, 300);
   await expect(panel).toBeHidden();
 
@@ -58,14 +63,6 @@ test('every job of the map can be done by keyboard alone', async ({ page }) => {
   test.slow();
   await page.emulateMedia({ reducedMotion: 'reduce' });
   const { keyboard } = page;
-  const tabTo = async (target: Locator) => {
-    await expect(target).toBeVisible();
-    for (let presses = 0; !(await target.evaluate((element) => element === document.activeElement)); presses++) {
-      expect(presses, `Tab reaches ${target}`).toBeLessThan(60);
-      await keyboard.press('Tab');
-    }
-  };
-  const use = (target: Locator) => tabTo(target).then(() => keyboard.press('Enter'));
   const map = page.getByRole('application');
 
   await tabTo(map);
@@ -73,38 +70,41 @@ test('every job of the map can be done by keyboard alone', async ({ page }) => {
   await expect(position(page)).toHaveText('X -615, Y 0');
   await keyboard.press('Enter');
   await expect(page.getByRole('dialog', { name: 'Oak Chest' })).toBeFocused();
-  await use(button(page, 'Mark done'));
+  await expectAccessibleSheet(page);
+  await operate(button(page, 'Mark done'));
   await expect(button(page, 'Progress: 1/5 done')).toBeVisible();
   await keyboard.press('Escape');
   await expect(map).toBeFocused();
 
-  await use(button(page, 'Add pin'));
+  await operate(button(page, 'Add pin'));
   await expect(page.getByRole('textbox', { name: 'Note' })).toBeFocused();
   await keyboard.type('Camp\n');
   await expect(page.getByRole('dialog', { name: 'Your pin' })).toContainText('Camp');
-  await use(button(page, 'Delete pin'));
+  await operate(button(page, 'Delete pin'));
 
-  await use(page.getByRole('checkbox', { name: /^Spawns/ }));
+  await operate(page.getByRole('checkbox', { name: /^Spawns/ }));
   await expect(button(page, 'Progress: 1/4 done')).toBeVisible();
-  await use(button(page, 'Find on this map'));
+  await operate(button(page, 'Find on this map'));
   await expect(page.getByRole('searchbox')).toBeFocused();
   await keyboard.type('gem');
-  await use(button(page, /Dropped by 3 markers/));
-  await use(button(page, 'Show as list'));
-  await use(tick(page, 'Ash Chest'));
-  await use(button(page, 'Progress: 2/3 done'));
-  await use(button(page, 'Reset these'));
-  await use(button(page, /^Map: /));
-  await use(button(page, /^Isle/));
+  await operate(button(page, /Dropped by 3 markers/));
+  await operate(button(page, 'Show as list'));
+  await operate(tick(page, 'Ash Chest'));
+  await operate(button(page, 'Progress: 2/3 done'));
+  await expectAccessibleSheet(page);
+  await operate(button(page, 'Reset these'));
+  await operate(button(page, /^Map: /));
+  await operate(button(page, /^Isle/));
 
-  await use(button(page, 'Plan a route'));
-  await use(button(page, /^Start from/));
-  await use(button(page, /^Choose a spot/));
+  await operate(button(page, 'Plan a route'));
+  await operate(button(page, /^Start from/));
+  await operate(button(page, /^Choose a spot/));
   await expect(page.getByRole('dialog')).toHaveText(/^Where do you start\?/);
-  await use(map);
-  await use(button(page, 'Start route'));
-  await use(button(page, 'Done, next'));
+  await operate(map);
+  await operate(button(page, 'Start route'));
+  await operate(button(page, 'Done, next'));
   await expect(page.getByText('Stop 2 of 3')).toBeVisible();
-  await use(button(page, 'End route'));
+  await expectAccessibleSheet(page);
+  await operate(button(page, 'End route'));
   await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -15,7 +15,7 @@ import { IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
 import { FilterBar } from './filter-bar';
-import { MapButtons, MapChoices } from './map-controls';
+import { MapButtons, MapChoices, MapToast } from './map-controls';
 import { MapPanel } from './map-panels';
 import { MapSheet } from './map-sheets';
 import { MapView, type MapViewHandle } from './map-view';
@@ -101,6 +101,7 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
               onZoom={(factor) => map.current?.zoom(factor)}
             />
           )}
+          <MapToast />
         </View>
         <MapPanel scene={scene} route={route} sheet={sheet} setSheet={setSheet} actions={actions} />
       </View>

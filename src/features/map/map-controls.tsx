@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -16,6 +17,8 @@ import { Button, IconButton } from '@/ui/button';
 import { REMOVED_IN_UPDATE } from '@/ui/entry-link';
 import { Text } from '@/ui/text';
 import { FLOATING_SHADOW, radius, space } from '@/ui/theme';
+import { ToastHost } from '@/ui/toast';
+import { useWideWindow } from '@/ui/use-wide-window';
 import type { FilterProps } from './filter-bar';
 import { formatPoint, formatProgress } from './marker-text';
 import { useCramped } from './use-cramped';
@@ -108,17 +111,35 @@ export function MapButtons({ markers, onAddPin, onZoom }: MapButtonsProps): Reac
   );
 }
 
+/** On a phone the toast would lie over the zoom buttons or the panel, so it gets a place between them. */
+export function MapToast(): ReactNode {
+  const focused = useIsFocused();
+  const wide = useWideWindow();
+  const cramped = useCramped();
+  return (
+    focused &&
+    !wide &&
+    !cramped && (
+      <View style={[styles.toast, styles.seeThrough]}>
+        <ToastHost inSheet />
+      </View>
+    )
+  );
+}
+
 const styles = StyleSheet.create(({ colors }) => ({
   seeThrough: { pointerEvents: 'box-none' },
   bottom: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: space.sm,
-    marginTop: 'auto',
+    minHeight: 0,
     padding: space.md,
     paddingTop: 0,
   },
   buttons: { gap: space.sm, marginLeft: 'auto' },
+  toast: { alignItems: 'center' },
   inLine: { flexDirection: 'row' },
   floating: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
   active: { backgroundColor: colors.accentSoft },

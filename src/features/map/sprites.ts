@@ -93,7 +93,8 @@ function selectedSprite({ markers, pins, selection }: Scene): Sprite | undefined
 function clearOfThings(labels: Sprite[], things: Sprite[], scale: number): Sprite[] {
   const place = ({ pixel }: Sprite): Point => ({ x: pixel.x * scale, y: pixel.y * scale });
   const names = labels.map((sprite) => {
-    const width = (sprite.text?.value.length ?? 0) * LABEL_POINTS_PER_LETTER;
+    // With a space, so that two names do not read as one.
+    const width = `${sprite.text?.value} `.length * LABEL_POINTS_PER_LETTER;
     return { ...place(sprite), width, height: LABEL_SIZE, sprite };
   });
   const discs = things.map((sprite) => {
