@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { buildTestPack, packJson, plainSvg, tempFolder } from '@test/pack-source';
+import { buildTestPack, packJson, plainSvg, tempFolder, writePackSource } from '@test/pack-source';
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
@@ -10,6 +10,7 @@ import { manifestSchema } from '@/schema/manifest';
 import { TILE_SIZE, tilePath } from '@/schema/map';
 import { DEFAULT_RULES } from '@/schema/pack-rules';
 import { buildPack } from './build-pack';
+import { readZip } from './bundle/read-zip';
 import { PackError } from './problems';
 import { writeStarterPack } from './starter-pack';
 
@@ -232,6 +233,27 @@ describe('map tiles', () => {
       -1,
     );
   });
+});
+
+it("takes an earlier bundle's images as they are, and converts those that are damaged there", async () => {
+  const source = writePackSource({
+    'traits.csv': 'id,name,icon\nbold,Bold,bold.svg',
+    'maps.csv': `${MAPS}\nisle,Isle,isle.svg,0,1,0,1`,
+    'bold.svg': plainSvg(32, 32),
+    'isle.svg': plainSvg(900, 600),
+  });
+  const first = await buildPack(source, tempFolder());
+  const rebuild = (reuse) => buildPack(source, tempFolder(), { reuse });
+  const earlier = await readZip(first.bundlePath);
+  expect((await rebuild(earlier)).manifest).toEqual(first.manifest);
+
+  const { files } = open(first);
+  const [, icon, ...tiles] = Object.keys(files);
+  const marked = new Uint8Array([1, 2, 3]);
+  const changed = new Map(earlier)
+    .set(icon, async () => marked)
+    .set(tiles.at(-1), () => Promise.reject(new Error('CRC')));
+  expect(open(await rebuild(changed)).files).toEqual({ ...files, [icon]: marked });
 });
 
 it('leaves the last good output in place when a build fails, even halfway through', async () => {

@@ -2,15 +2,13 @@ import { rmSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { BUNDLE_SCHEMA_VERSION, MANIFEST_FILE, type Manifest } from '@/schema/manifest';
-import { stageBundle, type ProgressListener } from './bundle/stage-bundle';
+import { stageBundle, type StageOptions } from './bundle/stage-bundle';
 import { writeZip } from './bundle/zip';
 import { checkPack, type CheckOptions, type CheckResult } from './check-pack';
 import type { PackContent } from './content/compile-content';
 import { PackError } from './problems';
 
-export interface BuildOptions extends CheckOptions {
-  onProgress?: ProgressListener;
-}
+export type BuildOptions = CheckOptions & StageOptions;
 
 export interface WrittenPack {
   manifest: Manifest;
@@ -27,7 +25,7 @@ export async function buildPack(
 ): Promise<BuildResult> {
   const checked = await checkPack(sourceFolder, options);
   if (!checked.content) throw new PackError(checked.problems);
-  return { ...checked, ...(await writePack(checked.content, outFolder, options.onProgress)) };
+  return { ...checked, ...(await writePack(checked.content, outFolder, options)) };
 }
 
 /**
@@ -37,17 +35,17 @@ export async function buildPack(
 export async function writePack(
   content: PackContent,
   outFolder: string,
-  onProgress: ProgressListener = () => {},
+  options: StageOptions = {},
 ): Promise<WrittenPack> {
   await mkdir(outFolder, { recursive: true });
   const staging = await mkdtemp(join(outFolder, '.building-'));
   const cleanUp = (): void => rmSync(staging, { recursive: true, force: true, maxRetries: 3 });
   process.once('exit', cleanUp);
   try {
-    const paths = await stageBundle(content, staging, onProgress);
+    const paths = await stageBundle(content, staging, options);
     const zipPath = join(staging, 'bundle.zip');
     const zip = await writeZip(zipPath, staging, paths, (done) =>
-      onProgress({ step: 'Zipping', done, total: paths.length }),
+      options.onProgress?.({ step: 'Zipping', done, total: paths.length }),
     );
     const { id, version } = content.documents.catalog.pack;
     const url = bundleName(version, zip.checksum);

@@ -11,6 +11,11 @@ const TRANSPARENT = { r: 0, g: 0, b: 0, alpha: 0 };
 /** Higher efforts take several times as long for files that are a few percent smaller. */
 const WEBP = { quality: 80, effort: 2 };
 
+export async function stageFile(folder: string, path: string, bytes: Uint8Array): Promise<void> {
+  await mkdir(dirname(join(folder, path)), { recursive: true });
+  await writeFile(join(folder, path), bytes);
+}
+
 /** Writes a square icon into the staging folder. */
 export async function drawIcon(folder: string, path: string, { image, size }: BundleIcon): Promise<void> {
   // From bytes, an SVG cannot draw in other files.
@@ -19,18 +24,24 @@ export async function drawIcon(folder: string, path: string, { image, size }: Bu
     // Nearly lossless transparency looks the same, and takes a fifth off the time.
     .webp({ ...WEBP, quality: 85, alphaQuality: 90 })
     .toBuffer();
-  await mkdir(dirname(join(folder, path)), { recursive: true });
-  await writeFile(join(folder, path), icon);
+  await stageFile(folder, path, icon);
 }
 
-export interface CutLayer {
-  /** Inside the bundle and the staging folder alike. */
-  paths: string[];
-  background: string;
+/** Each tile's path inside the bundle, and the one that libvips gives it. */
+export function tilesOf(layer: PlannedLayer): { path: string; cutAs: string }[] {
+  return range(layer.maxZoom + 1).flatMap((zoom) => {
+    const span = TILE_SIZE * 2 ** (layer.maxZoom - zoom);
+    return range(Math.ceil(layer.height / span)).flatMap((row) =>
+      range(Math.ceil(layer.width / span)).map((column) => ({
+        path: tilePath(layer, zoom, column, row),
+        cutAs: `${layer.tileFolder}/${zoom}/${row}/${column}.webp`,
+      })),
+    );
+  });
 }
 
 /** Writes a layer's tiles into the staging folder. libvips streams the image, so its size does not bound memory. */
-export async function cutTiles(folder: string, layer: PlannedLayer): Promise<CutLayer> {
+export async function cutTiles(folder: string, layer: PlannedLayer): Promise<void> {
   const pyramid = join(folder, layer.tileFolder);
   await mkdir(dirname(pyramid), { recursive: true });
   await sharp(layer.image.path, { autoOrient: true, limitInputPixels: false })
@@ -38,24 +49,12 @@ export async function cutTiles(folder: string, layer: PlannedLayer): Promise<Cut
     .webp(WEBP)
     .tile({ layout: 'google', size: TILE_SIZE, depth: 'onetile', background: TRANSPARENT, skipBlanks: -1 })
     .toFile(pyramid);
-
-  const paths: string[] = [];
-  for (const zoom of range(layer.maxZoom + 1)) {
-    const span = TILE_SIZE * 2 ** (layer.maxZoom - zoom);
-    for (const row of range(Math.ceil(layer.height / span))) {
-      for (const column of range(Math.ceil(layer.width / span))) {
-        const path = tilePath(layer, zoom, column, row);
-        await rename(join(pyramid, `${zoom}/${row}/${column}.webp`), join(folder, path));
-        paths.push(path);
-      }
-    }
-  }
-  return { paths, background: await edgeColor(join(folder, tilePath(layer, 0, 0, 0)), layer) };
+  for (const { path, cutAs } of tilesOf(layer)) await rename(join(folder, cutAs), join(folder, path));
 }
 
 /** The median colour of the border of the smallest zoom, which a coast that touches the edge does not sway. */
-async function edgeColor(overview: string, layer: PlannedLayer): Promise<string> {
-  const pixels = await sharp(await readFile(overview))
+export async function edgeColor(folder: string, layer: PlannedLayer): Promise<string> {
+  const pixels = await sharp(await readFile(join(folder, tilePath(layer, 0, 0, 0))))
     .removeAlpha()
     .raw()
     .toBuffer();

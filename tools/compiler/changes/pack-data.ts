@@ -1,10 +1,9 @@
-import { openAsBlob } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-import { BlobReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
 import { ROW_TABLES, type Documents } from '@/schema/content-tables';
 import { BUNDLE_SCHEMA_VERSION, CONTENT_DATABASE_FILE, MANIFEST_FILE, manifestSchema } from '@/schema/manifest';
 import type { MapLayer } from '@/schema/map';
+import { readZip, type ZipFiles } from '../bundle/read-zip';
 import { openDatabase, selectRows } from '../bundle/sqlite';
 import type { PackContent } from '../content/compile-content';
 import { messageOf } from '../problems';
@@ -14,10 +13,13 @@ export interface PackData extends Pick<PackContent, 'documents' | 'rows'> {
   layers: Omit<MapLayer, 'background'>[];
 }
 
+export type Bundle = PackData & { files: ZipFiles };
+
 /** Reads a bundle, given its zip, its manifest or the folder that holds both. */
-export async function readBundle(path: string): Promise<PackData> {
+export async function readBundle(path: string): Promise<Bundle> {
   try {
-    return await readDatabase(await unzipDatabase(await findZip(path)));
+    const files = await readZip(await findZip(path));
+    return { ...(await readDatabase(await unzipDatabase(files))), files };
   } catch (error) {
     throw new Error(`${path} cannot be read as a built pack: ${messageOf(error)}`, { cause: error });
   }
@@ -31,12 +33,10 @@ async function findZip(path: string): Promise<string> {
   return join(dirname(manifestPath), basename(manifest.data.url));
 }
 
-async function unzipDatabase(zipPath: string): Promise<Uint8Array> {
-  const zip = new ZipReader(new BlobReader(await openAsBlob(zipPath)), { useWebWorkers: false });
-  for await (const entry of zip.getEntriesGenerator()) {
-    if (entry.filename === CONTENT_DATABASE_FILE && !entry.directory) return entry.getData(new Uint8ArrayWriter());
-  }
-  throw new Error(`the zip holds no ${CONTENT_DATABASE_FILE}.`);
+async function unzipDatabase(files: ZipFiles): Promise<Uint8Array> {
+  const read = files.get(CONTENT_DATABASE_FILE);
+  if (!read) throw new Error(`the zip holds no ${CONTENT_DATABASE_FILE}.`);
+  return read();
 }
 
 async function readDatabase(bytes: Uint8Array): Promise<PackData> {
