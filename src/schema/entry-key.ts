@@ -12,6 +12,10 @@ export const BUILT_IN_CATEGORIES = [
 
 export type BuiltInCategory = (typeof BUILT_IN_CATEGORIES)[number];
 
+export function isBuiltInCategory(name: string): name is BuiltInCategory {
+  return BUILT_IN_CATEGORIES.some((category) => category === name);
+}
+
 /** `category:id`. An id is unique within its table only, so a reference carries both. */
 export type EntryKey = `${string}:${string}`;
 

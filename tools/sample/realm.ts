@@ -1,4 +1,4 @@
-import { BUILT_IN_CATEGORIES, type EntryKey, entryKey } from '@/schema/entry-key';
+import { type EntryKey, entryKey, isBuiltInCategory } from '@/schema/entry-key';
 import { drawBadge } from './art/glyphs';
 import type { PackSource, Row } from './pack-source';
 import { Random } from './random';
@@ -46,7 +46,7 @@ export class Realm {
   /** Adds an entry. Its id comes from `idName`, for a name that would make a poor id. */
   add(category: string, name: string, cells: Row, idName = name): Entry {
     const id = this.id(idName);
-    const table = BUILT_IN_CATEGORIES.some((builtIn) => builtIn === category) ? category : `entries/${category}`;
+    const table = isBuiltInCategory(category) ? category : `entries/${category}`;
     this.source.addRow(table, { id, name: this.suffix ? `${name} (${this.suffix})` : name, ...cells });
     return { id, key: entryKey(category, id), name };
   }

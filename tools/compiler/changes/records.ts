@@ -1,8 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 import { omit, pick } from 'es-toolkit/object';
 import type { EntryField } from '@/schema/content-tables';
-import { splitEntryKey, type EntryKey } from '@/schema/entry-key';
-import { isBuiltInCategory } from '../source/tables';
+import { isBuiltInCategory, splitEntryKey, type EntryKey } from '@/schema/entry-key';
 import type { PackData } from './pack-data';
 
 /** One thing that an author would name, with everything that the pack says about it. */

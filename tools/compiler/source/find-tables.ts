@@ -1,21 +1,14 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { formatBytes } from '@/rules/format-bytes';
+import { isBuiltInCategory } from '@/schema/entry-key';
 import { LIMITS } from '../limits';
 import { formatPlace, messageOf, quote, type Place, type ProblemLog } from '../problems';
 import { decodeText } from './decode-text';
 import { findHeader, parseDelimited, type Grid } from './grid';
 import type { PackSettings } from './pack-json';
 import { compareText, didYouMean, looseKey, nearest } from './spelling';
-import {
-  ENTRY_TABLE,
-  isBuiltInCategory,
-  TABLE_NAMES,
-  requiredKeys,
-  TABLES,
-  type TableFormat,
-  type TableName,
-} from './tables';
+import { ENTRY_TABLE, TABLE_NAMES, requiredKeys, TABLES, type TableFormat, type TableName } from './tables';
 
 /** A table that is there but could not be read has no grid. */
 export interface FoundTables {

@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { uniqBy } from 'es-toolkit/array';
-import { BUILT_IN_CATEGORIES } from '@/schema/entry-key';
+import { BUILT_IN_CATEGORIES, isBuiltInCategory } from '@/schema/entry-key';
 import { LIMITS } from '../limits';
 import { quote, type ProblemLog } from '../problems';
 import { checkRows } from './check-rows';
@@ -15,7 +15,6 @@ import { didYouMean, looseKey, nearest } from './spelling';
 import { layOutTable, type TableLayout } from './table-layout';
 import {
   ENTRY_TABLE,
-  isBuiltInCategory,
   placeOf,
   TABLE_NAMES,
   TABLES,

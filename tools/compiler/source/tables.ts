@@ -1,4 +1,4 @@
-import { BUILT_IN_CATEGORIES, type BuiltInCategory, type EntryKey } from '@/schema/entry-key';
+import type { BuiltInCategory, EntryKey } from '@/schema/entry-key';
 import { MARKER_TYPES } from '@/schema/map';
 import { LIMITS } from '../limits';
 import type { Place } from '../problems';
@@ -176,10 +176,6 @@ export const TABLES = {
 export type TableName = keyof typeof TABLES;
 
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
-
-export function isBuiltInCategory(name: string): name is BuiltInCategory {
-  return BUILT_IN_CATEGORIES.some((category) => category === name);
-}
 
 /** A cell of a column that the format does not know. */
 export type ExtraField = { label: string; text: string } | { label: string; keys: EntryKey[] };
