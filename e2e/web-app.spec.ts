@@ -1,6 +1,7 @@
 import { globSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { PERSONAL_DATABASE_FILE } from '@/platform/pack-layout';
 import { runTool } from './support/commands';
 import { expect, reload, test, waitForApp } from './support/test';
 
@@ -82,4 +83,34 @@ test('a version with a damaged file is not taken', async ({ app, server, allowCo
 
   await reload(app);
   await runsNextVersion(app).toHaveCount(0);
+});
+
+test('a launch shows the Dex in the chosen theme while the databases open, and other screens after', async ({
+  app,
+}) => {
+  await app.getByRole('link', { name: /Sprigfawn/ }).click();
+  await app.getByRole('checkbox', { name: 'Caught' }).click();
+  await reload(app, '/settings');
+  await app.getByRole('radio', { name: 'Dark' }).click();
+  await expect(app.locator('html')).toHaveCSS('color-scheme', 'dark');
+  await expect(app.getByTestId('saving')).toHaveCount(0);
+
+  // Another tab holds the personal database until it is closed.
+  const other = await app.context().newPage();
+  await other.goto('/icons/icon.svg');
+  await other.evaluate(
+    (name) => new Promise((held) => void navigator.locks.request(name, () => new Promise(() => held(0)))),
+    PERSONAL_DATABASE_FILE,
+  );
+  await app.goto('/');
+  await expect(app.getByText('97 creatures')).toBeVisible();
+  await expect(app.locator('html')).toHaveCSS('color-scheme', 'dark');
+  await app.getByRole('link', { name: /Sprigfawn/ }).click();
+  await expect(app).toHaveURL(/sprigfawn/);
+  await expect(app.locator('main')).toHaveAttribute('aria-busy', 'true');
+
+  await other.close();
+  await expect(app.getByRole('checkbox', { name: 'Caught' })).toBeChecked();
+  await app.getByRole('button', { name: 'Back' }).click();
+  await expect(app.getByRole('link', { name: /Sprigfawn.*caught/ })).toBeVisible();
 });

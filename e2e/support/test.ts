@@ -34,6 +34,7 @@ const SLOW = { timeout: 120_000 };
 /** Waits until the pack is installed, the app shows its tabs, and it would open without the server. */
 export async function waitForApp(page: Page): Promise<void> {
   await expect(page.getByRole('navigation', { name: 'Tabs' })).toBeVisible(SLOW);
+  await expect(page.locator('main[aria-busy=true]')).toHaveCount(0, SLOW);
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), SLOW).toBe('activated');
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useOpenPack } from '@/data/content/use-catalog';
+import { useShownPack } from '@/data/content/use-catalog';
 import { usePackImageUri } from '@/platform/pack-image';
 import { Picture } from '@/platform/picture';
 
@@ -12,6 +12,6 @@ interface PackImageProps {
 
 /** A square picture from the installed pack. Decoration only: put its name beside it. */
 export function PackImage({ path, size, tintColor }: PackImageProps): ReactNode {
-  const uri = usePackImageUri(useOpenPack().folder, path);
+  const uri = usePackImageUri(useShownPack().folder, path);
   return <Picture uri={uri} size={size} tintColor={tintColor} />;
 }

@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { Catalog, Category, Creature, Element, Region } from '@/schema/catalog';
 import { type OpenPack, openPackAtom } from './open-pack';
+import { type ShownPack, shownPackAtom } from './shown-pack';
 
 export interface IndexedCatalog extends Catalog {
   creatureById: ReadonlyMap<string, Creature>;
@@ -14,16 +15,24 @@ const indexed = new WeakMap<Catalog, IndexedCatalog>();
 const byId = <Item extends { id: string }>(items: Item[]): Map<string, Item> =>
   new Map(items.map((item) => [item.id, item]));
 
-/** The shell shows a screen only while a pack is open. */
-export function useOpenPack(): OpenPack {
-  const pack = useAtomValue(openPackAtom);
+function installed<Pack>(pack: Pack | null): Pack {
   if (pack === null) throw new Error('No game data is installed.');
   return pack;
 }
 
-/** Keeps its identity until another bundle is installed. */
+/** The shell shows a screen only while a pack is open. */
+export function useOpenPack(): OpenPack {
+  return installed(useAtomValue(openPackAtom));
+}
+
+/** For what the Dex is made of, since the shell shows that a little sooner. */
+export function useShownPack(): ShownPack {
+  return installed(useAtomValue(shownPackAtom));
+}
+
+/** Keeps its identity until another bundle is opened. */
 export function useCatalog(): IndexedCatalog {
-  const { catalog } = useOpenPack();
+  const { catalog } = useShownPack();
   const known = indexed.get(catalog);
   if (known) return known;
   const fresh = {

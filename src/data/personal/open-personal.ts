@@ -4,7 +4,8 @@ import { openPersonalDatabase } from '@/platform/sqlite';
 import { migrate } from './migrations';
 import { PersonalStore } from './personal-store';
 
-const personalStoreAtom = atom<PersonalStore | null>(null);
+/** Null until the records are open. */
+export const personalStoreAtom = atom<PersonalStore | null>(null);
 
 export async function openPersonalStore(onFailure: (error: unknown) => void): Promise<void> {
   const database = await openPersonalDatabase();

@@ -8,7 +8,6 @@ export interface Collection {
   has: (creatureId: string, formId?: string | null) => boolean;
   /** Whether the creature has been caught in any form. */
   hasAny: (creature: Creature) => boolean;
-  mark: Mark;
 }
 
 type Mark = (creatureId: string, formId: string | null, caught: boolean) => void;
@@ -30,13 +29,11 @@ export function useMark(): Mark {
 export function useCollection(): Collection {
   const creatures = useRecords(caughtCreatureRecords);
   const forms = useRecords(caughtFormRecords);
-  const mark = useMark();
   return useMemo(
     () => ({
       has: (creatureId, formId = null) => (formId === null ? creatures.has(creatureId) : forms.has(formId)),
       hasAny: (creature) => creatures.has(creature.id) || creature.forms.some((form) => forms.has(form.id)),
-      mark,
     }),
-    [creatures, forms, mark],
+    [creatures, forms],
   );
 }

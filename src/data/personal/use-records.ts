@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { type Atom, atom, useAtomValue } from 'jotai';
 import { useCallback, useMemo } from 'react';
-import { openPackAtom } from '@/data/content/open-pack';
+import { shownPackAtom } from '@/data/content/shown-pack';
 import type { Preference, RecordKind } from '@/schema/personal/record-kind';
 import { APP_SCOPE } from '@/schema/personal/tables';
-import { usePersonalStore } from './open-personal';
+import { personalStoreAtom, usePersonalStore } from './open-personal';
 import type { PersonalStore } from './personal-store';
 import type { Collection } from './record-changes';
 
@@ -30,14 +30,15 @@ const PREFERENCE_ID = '';
 export const newRecordId: () => string = randomUUID;
 
 function useCollection({ name, scope }: RecordKind<unknown>): Collection {
-  const installedId = useAtomValue(openPackAtom)?.catalog.pack.id;
+  const installedId = useAtomValue(shownPackAtom)?.catalog.pack.id;
   const packId = scope === 'app' ? APP_SCOPE : installedId;
   if (packId === undefined) throw new Error('No game data is installed.');
   return useMemo(() => ({ packId, kind: name }), [packId, name]);
 }
 
 /** Through an atom, a change made in a transition is rendered in the background. An external store's never is. */
-function atomFollowing(store: PersonalStore, collection: Collection): Atom<ReadonlyMap<string, unknown>> {
+function atomFollowing(store: PersonalStore | null, collection: Collection): Atom<ReadonlyMap<string, unknown>> {
+  if (store === null) return atom(new Map());
   const records = atom(store.read(collection));
   records.onMount = (set) => {
     const follow = (): void => set(store.read(collection));
@@ -47,14 +48,12 @@ function atomFollowing(store: PersonalStore, collection: Collection): Atom<Reado
   return records;
 }
 
-/** By id, in no set order: sort by a field of the record. */
+/** By id, in no set order: sort by a field of the record. None while the store opens, which only the Dex sees. */
 export function useRecords<Value>(kind: RecordKind<Value>): ReadonlyMap<string, Value> {
-  const store = usePersonalStore();
+  const store = useAtomValue(personalStoreAtom);
   const collection = useCollection(kind);
-  return useAtomValue(useMemo(() => atomFollowing(store, collection), [store, collection])) as ReadonlyMap<
-    string,
-    Value
-  >;
+  const records = useMemo(() => atomFollowing(store, collection), [store, collection]);
+  return useAtomValue(records) as ReadonlyMap<string, Value>;
 }
 
 export function useRecordWriter<Value>(kind: RecordKind<Value>): RecordWriter<Value> {

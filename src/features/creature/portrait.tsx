@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useCollection } from '@/data/personal/use-collection';
+import { useCollection, useMark } from '@/data/personal/use-collection';
 import { textScale } from '@/platform/text-size';
 import type { Creature, Form } from '@/schema/catalog';
 import { Chip, ChipStrip } from '@/ui/chip';
@@ -22,6 +22,7 @@ interface PortraitProps {
 
 export function Portrait({ creature, form, color, onChooseForm }: PortraitProps): ReactNode {
   const collection = useCollection();
+  const mark = useMark();
   const formId = form?.id ?? null;
   const caught = collection.has(creature.id, formId);
   const shown = { ...(form ?? creature), name: creature.name };
@@ -39,12 +40,7 @@ export function Portrait({ creature, form, color, onChooseForm }: PortraitProps)
             ))}
           </Row>
           <Row>
-            <Chip
-              label="Caught"
-              icon={Circle}
-              selected={caught}
-              onPress={() => collection.mark(creature.id, formId, !caught)}
-            />
+            <Chip label="Caught" icon={Circle} selected={caught} onPress={() => mark(creature.id, formId, !caught)} />
           </Row>
         </Column>
       </View>

@@ -1,13 +1,12 @@
 import { useRoute } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { TabsPushed } from '@/ui/screen';
 import { useColors } from '@/ui/use-colors';
-import { ScreenBoundary } from './failure';
+import { guardScreen } from './screen-guard';
 
 const noTabBar = (): ReactNode => null;
-const guard = ({ children }: { children: ReactNode }): ReactElement => <ScreenBoundary>{children}</ScreenBoundary>;
 
 /** Keeps each tab's screen alive. The bar itself is in the root layout. */
 export function TabsLayout(): ReactNode {
@@ -19,7 +18,7 @@ export function TabsLayout(): ReactNode {
       <Tabs
         tabBar={noTabBar}
         backBehavior="history"
-        screenLayout={guard}
+        screenLayout={guardScreen}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: background } }}
       >
         <Tabs.Screen name="index" />

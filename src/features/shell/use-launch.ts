@@ -1,6 +1,7 @@
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
+import { noop } from 'es-toolkit/function';
 import { loadAsync } from 'expo-font';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { openInstalledPack } from '@/data/install/installed-pack';
 import { openPersonalStore } from '@/data/personal/open-personal';
 import { messageOf } from '@/ui/format';
@@ -12,6 +13,8 @@ export type Launch =
   | { status: 'ready' }
   | { status: 'failed'; message: string; retry: () => void };
 
+const loadFont = (): Promise<void> => loadAsync(DISPLAY_FONT, Outfit_600SemiBold);
+
 function reportFailedSave(error: unknown): void {
   showToast({ message: `Your last change was not saved. ${messageOf(error)}`, lasting: true });
 }
@@ -20,15 +23,13 @@ function reportFailedSave(error: unknown): void {
 export function useLaunch(): Launch {
   const [launch, setLaunch] = useState<Launch>({ status: 'opening' });
   const open = useCallback(function attempt(): void {
-    Promise.all([
-      openInstalledPack(),
-      openPersonalStore(reportFailedSave),
-      loadAsync(DISPLAY_FONT, Outfit_600SemiBold),
-    ]).then(
+    Promise.all([openInstalledPack(), openPersonalStore(reportFailedSave), loadFont()]).then(
       () => setLaunch({ status: 'ready' }),
       (error: unknown) => setLaunch({ status: 'failed', message: messageOf(error), retry: attempt }),
     );
   }, []);
   useEffect(open, [open]);
+  // Before the first frame too, which may already show the Dex. `open` reports a failure.
+  useLayoutEffect(() => void loadFont().catch(noop), []);
   return launch;
 }
