@@ -1,4 +1,13 @@
-import { type ReactNode, type Ref, useDeferredValue, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  startTransition,
+  useDeferredValue,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { View, type ViewInstance } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useOpenPack } from '@/data/content/use-catalog';
@@ -124,7 +133,8 @@ export function MapView(props: MapViewProps): ReactNode {
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that is covered measures as 0 on the web.
         const changed = layout.width !== view?.width || layout.height !== view.height;
-        if (changed && layout.width > 0 && layout.height > 0) setView({ width: layout.width, height: layout.height });
+        if (changed && layout.width > 0 && layout.height > 0)
+          startTransition(() => setView({ width: layout.width, height: layout.height }));
       }}
     >
       {view && <Viewport {...props} view={view} />}

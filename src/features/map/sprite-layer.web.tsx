@@ -24,9 +24,12 @@ const REACH = { picture: 24, label: 120 };
 
 const fontOf = (size: number): string => `${size * DENSITY}px ${DISPLAY_FONT}, sans-serif`;
 
+/** Taking a bitmap leaves it blank for the next. */
+const easelOf = memoize((size: number) => new OffscreenCanvas(size * DENSITY, size * DENSITY).getContext('2d')!);
+
 const bitmapOf = memoize(({ size, shapes }: Picture): ImageBitmap => {
-  const canvas = new OffscreenCanvas(size * DENSITY, size * DENSITY);
-  const context = canvas.getContext('2d')!;
+  const context = easelOf(size);
+  const { canvas } = context;
   context.setTransform(DENSITY, 0, 0, DENSITY, canvas.width / 2, canvas.height / 2);
   for (const { path, fill, stroke, strokeWidth = 1 } of shapes) {
     const outline = new Path2D(path);

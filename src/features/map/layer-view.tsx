@@ -1,7 +1,3 @@
-import List from 'lucide-react-native/icons/list';
-import MapGlyph from 'lucide-react-native/icons/map';
-import Route from 'lucide-react-native/icons/route';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -11,8 +7,6 @@ import { useRecords } from '@/data/personal/use-records';
 import type { MarkerIndex } from '@/rules/marker-index';
 import type { Point } from '@/schema/map-index';
 import { mapPinRecords } from '@/schema/personal/map';
-import { IconButton } from '@/ui/button';
-import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
 import { FilterBar } from './filter-bar';
 import { MapButtons, MapChoices, MapToast } from './map-controls';
@@ -24,11 +18,20 @@ import { roundPoint } from './marker-text';
 import type { Scene, Selection, SpriteTarget } from './sprites';
 import { useCramped } from './use-cramped';
 import type { MapState } from './use-map-state';
-import { useOpenSheet } from './use-open-sheet';
+import type { OpenSheet, SetSheet } from './use-open-sheet';
 import { useRoute } from './use-route';
 
+interface LayerViewProps {
+  index: MarkerIndex;
+  state: MapState;
+  sheet: OpenSheet | null;
+  setSheet: SetSheet;
+  /** The header's buttons, when it has no room for them. */
+  tools: ReactNode;
+}
+
 /** One layer of the map, as a map or as a list, with its filters, panels and sheets. */
-export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapState }): ReactNode {
+export function LayerView({ index, state, sheet, setSheet, tools }: LayerViewProps): ReactNode {
   const { settings, actions } = state;
   const { layer } = index;
   const { folder } = useOpenPack();
@@ -41,7 +44,6 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
     kind === 'pin' ? pins.has(id) : index.positionOf(id) !== undefined;
   const selection = state.selection && exists(state.selection) ? state.selection : null;
   const scene: Scene = { markers, pins, selection, route: route?.drawing };
-  const [sheet, setSheet] = useOpenSheet();
   const choosingSpot = sheet?.kind === 'routeStart';
   const { asList } = settings;
   // With too little room, every control but the zoom joins the one line that scrolls.
@@ -56,23 +58,12 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
       if (target) actions.steer(layer.id, { point, closeUp: false });
     }
   };
-  const tools = (
-    <>
-      <IconButton label="Plan a route" icon={Route} onPress={() => setSheet({ kind: 'route' })} />
-      <IconButton label="Find on this map" icon={Search} onPress={() => setSheet({ kind: 'find' })} />
-      <IconButton
-        label={asList ? 'Show as map' : 'Show as list'}
-        icon={asList ? MapGlyph : List}
-        onPress={() => actions.change({ asList: !asList })}
-      />
-    </>
-  );
   const filter = { markers, settings, change: actions.change };
   const choices = <MapChoices {...filter} setSheet={setSheet} floating={!asList && !cramped} />;
   return (
-    <Screen title="Map" width="full" actions={!cramped && tools}>
+    <>
       <FilterBar {...filter}>
-        {cramped && tools}
+        {tools}
         {cramped && choices}
       </FilterBar>
       <View style={styles.stage}>
@@ -106,7 +97,7 @@ export function LayerScreen({ index, state }: { index: MarkerIndex; state: MapSt
         <MapPanel scene={scene} route={route} sheet={sheet} setSheet={setSheet} actions={actions} />
       </View>
       {sheet && <MapSheet sheet={sheet} setSheet={setSheet} scene={scene} settings={settings} actions={actions} />}
-    </Screen>
+    </>
   );
 }
 
