@@ -6,7 +6,7 @@ import { type LiveCamera, readCamera } from './live-camera';
 
 export interface CameraPlaneProps {
   live: LiveCamera;
-  /** How many pixels of the image a point of the children stands for. */
+  /** For pictures: how many pixels of the image a point of them stands for. */
   pixelsPerPoint?: number;
   /** Needed for children that can be pressed, since a phone passes no touch to what lies outside its parent. */
   size?: Size;

@@ -125,6 +125,11 @@ function followPointers(element: HTMLElement, props: () => contract.CameraSurfac
   element.addEventListener('pointerdown', onDown, { signal });
   element.addEventListener('click', onClick, { signal, capture: true });
   element.addEventListener('contextmenu', (event) => fingers.size > 0 && event.preventDefault(), { signal });
+  // Children that can be pressed need these to call off a long press. A map has none, and is spared their cost.
+  window.addEventListener('touchmove', (event) => fingers.size > 0 && props().listener && event.stopPropagation(), {
+    signal,
+    capture: true,
+  });
   window.addEventListener('pointermove', onMove, { signal, capture: true });
   window.addEventListener('pointerup', onUp, { signal });
   window.addEventListener('pointercancel', onUp, { signal });

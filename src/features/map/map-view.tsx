@@ -42,7 +42,7 @@ interface MapViewProps extends SteeringProps {
   scene: Scene;
   /** Every tap is then reported, with no target. */
   choosingSpot: boolean;
-  /** With the in-game coordinates of the tap. A cluster is reported only when zooming in would not split it. */
+  /** With the in-game coordinates of the target, or else of the tap. A cluster is reported only when zooming in would not split it. */
   onTap: (target: SpriteTarget | null, point: Point) => void;
   onLongPress: (point: Point) => void;
   onCancel: () => void;
@@ -65,11 +65,12 @@ function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): React
       const camera = readCamera(live);
       const pixel = viewToPixel(camera, point);
       const reachable = latest.current.choosingSpot ? [] : latest.current.sprites;
-      const target = spriteAt(reachable, pixel, reach / camera.scale)?.target ?? null;
+      const sprite = spriteAt(reachable, pixel, reach / camera.scale);
+      const target = sprite?.target ?? null;
       const box = target?.kind === 'cluster' && boxAroundMarkers(index, target.members);
       const closer = box && zoomIntoBox(layer, stage, camera, box);
       if (closer) glide(() => closer);
-      else latest.current.onTap(target, toGame(layer, pixel));
+      else latest.current.onTap(target, toGame(layer, sprite?.pixel ?? pixel));
     };
     return {
       onTap: (point: Point) => pick(point, REACH.finger),

@@ -21,7 +21,7 @@ import { Text } from '@/ui/text';
 import { contentWidth, space } from '@/ui/theme';
 import { describeMarker, formatPoint } from './marker-text';
 import { MarkerIcon } from './pictures';
-import { useDeletePin } from './pins';
+import { useDeletePin } from './pin-panel';
 import type { MapActions } from './use-map-state';
 import { useTick } from './use-tick';
 import { useViewMiddle } from './use-view-middle';

@@ -26,7 +26,7 @@ export interface MapActions {
   /** Opens its panel and brings it into view. */
   openMarker: (index: MarkerIndex, position: number, view: { closeUp: boolean }) => void;
   openPin: (id: string, pin: MapPin, view: { closeUp: boolean }) => void;
-  /** Shows only the markers that are sought, and frames those of this layer. */
+  /** Shows only the markers that are sought, and frames them. */
   find: (target: MapTarget, layerId: string) => Promise<void>;
   /** Takes the link out of the address once the view is the player's own, so that a reload keeps that view. */
   forgetLink: () => void;
@@ -104,7 +104,7 @@ export function useMapState(): MapState {
         select(null);
         change({ search: { target, hiddenTypes: [] }, regionId: null });
         const place = choosePlace(await readMarkerPlaces(database, target), { layerId });
-        if (place?.layerId === layerId) steer(layerId, { box: place.box });
+        if (place) steer(place.layerId, { box: place.box });
       },
     };
   }, [database, hasLink, navigation, setSettings]);

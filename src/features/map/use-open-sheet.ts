@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Positions } from '@/rules/marker-index';
 import type { Point } from '@/schema/map-index';
 import { useRouteParams } from '@/ui/route-params';
-import type { PinDraft } from './pins';
+import type { PinDraft } from './pin-form';
 import type { RouteGoal } from './route-sheet';
 
 export type OpenSheet =

@@ -1,5 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { newRecordId, useRecordWriter } from '@/data/personal/use-records';
 import type { MapLayer } from '@/schema/map';
@@ -8,39 +6,7 @@ import { type MapPin, mapPinRecords, MAX_PIN_NOTE_LENGTH } from '@/schema/person
 import { Button } from '@/ui/button';
 import { Fill, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { offerUndo } from '@/ui/toast';
-import { formatPoint } from './marker-text';
-import { Panel } from './panel';
-
-export function useDeletePin(): (id: string, pin: MapPin) => void {
-  const writer = useRecordWriter(mapPinRecords);
-  return (id, pin) => {
-    void writer.remove([id]);
-    offerUndo('Pin deleted', () => void writer.put(id, pin));
-  };
-}
-
-interface PinPanelProps {
-  id: string;
-  pin: MapPin;
-  onEdit: () => void;
-  onClose: () => void;
-}
-
-export function PinPanel({ id, pin, onEdit, onClose }: PinPanelProps): ReactNode {
-  const deletePin = useDeletePin();
-  return (
-    <Panel title="Your pin" subtitle={formatPoint(pin)} look="pin" onClose={onClose}>
-      {pin.note !== '' && <Text selectable>{pin.note}</Text>}
-      <Row wrap>
-        <Button label="Edit pin" icon={Pencil} onPress={onEdit} />
-        <Button label="Delete pin" icon={Trash} kind="danger" onPress={() => deletePin(id, pin)} />
-      </Row>
-    </Panel>
-  );
-}
 
 /** A pin that is being edited, or with no id, the place of a new one. */
 export type PinDraft = Point & Partial<MapPin> & { id?: string };

@@ -3,7 +3,7 @@ import { boxAroundMarkers } from '@/rules/marker-filter';
 import type { MapSettings } from '@/schema/personal/map';
 import { FindSheet } from './find-sheet';
 import { LayerPicker, StackPicker } from './map-pickers';
-import { PinForm } from './pins';
+import { PinForm } from './pin-form';
 import { ProgressSheet } from './progress-sheet';
 import { RouteSheet } from './route-sheet';
 import type { Scene } from './sprites';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { MarkerPanel } from './marker-panel';
 import { Panel } from './panel';
-import { PinPanel } from './pins';
+import { PinPanel } from './pin-panel';
 import { RoutePanel } from './route-panel';
 import type { Scene } from './sprites';
 import type { MapActions } from './use-map-state';
