@@ -1,54 +1,42 @@
+import { transfer, wrap } from 'comlink';
 import { chunk } from 'es-toolkit/array';
-import { delay } from 'es-toolkit/promise';
+import { Asset } from 'expo-asset';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import type { Drawing, DrawingCaptureProps, Shape } from './drawing';
+import type { PaintPng } from './drawing.worker';
 import { packImageUri } from './pack-image';
 
-/** The page gets a turn after this many. */
-const SHAPES_PER_TASK = 60;
+const SHAPES_AT_A_TIME = 8;
 
-async function loadImage(packFolder: string, path: string): Promise<HTMLImageElement> {
+/** Made here, since a worker cannot decode SVG. */
+async function bitmapOf({ path, width, height }: Shape & { type: 'image' }, packFolder: string): Promise<ImageBitmap> {
   const image = new Image();
   image.src = await packImageUri(packFolder, path);
   await image.decode();
-  return image;
+  const scale = Math.min(width / image.width, height / image.height);
+  return createImageBitmap(image, {
+    resizeWidth: Math.ceil(image.width * scale),
+    resizeHeight: Math.ceil(image.height * scale),
+    resizeQuality: 'high',
+  });
 }
 
-function draw(context: CanvasRenderingContext2D, shape: Shape, fontFamily: string, image?: HTMLImageElement): void {
-  const { x, y, width, height } = shape;
-  if (shape.type === 'box') {
-    context.fillStyle = shape.color;
-    context.beginPath();
-    context.roundRect(x, y, width, height, shape.radius);
-    context.fill();
-  } else if (shape.type === 'text') {
-    context.fillStyle = shape.color;
-    context.font = `${shape.size}px ${fontFamily}, sans-serif`;
-    context.textAlign = shape.align;
-    context.textBaseline = 'middle';
-    context.fillText(shape.text, shape.align === 'center' ? x + width / 2 : x, y + height / 2, width);
-  } else if (image) {
-    const scale = Math.min(width / image.width, height / image.height);
-    const [drawnWidth, drawnHeight] = [image.width * scale, image.height * scale];
-    context.drawImage(image, x + (width - drawnWidth) / 2, y + (height - drawnHeight) / 2, drawnWidth, drawnHeight);
-  }
-}
-
-async function toPng({ width, height, fontFamily, shapes }: Drawing, packFolder: string): Promise<Uint8Array> {
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const context = canvas.getContext('2d');
-  if (!context) throw new Error('The browser has no room for an image of this size.');
-  context.imageSmoothingQuality = 'high';
-  for (const some of chunk(shapes, SHAPES_PER_TASK)) {
-    const images = await Promise.all(
-      some.map((shape) => (shape.type === 'image' ? loadImage(packFolder, shape.path) : undefined)),
+async function toPng(drawing: Drawing, packFolder: string): Promise<Uint8Array> {
+  const images = new Map<number, ImageBitmap>();
+  for (const some of chunk([...drawing.shapes.entries()], SHAPES_AT_A_TIME)) {
+    await Promise.all(
+      some.map(
+        async ([index, shape]) => shape.type === 'image' && images.set(index, await bitmapOf(shape, packFolder)),
+      ),
     );
-    some.forEach((shape, index) => draw(context, shape, fontFamily, images[index]));
-    await delay(0);
   }
-  const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve));
-  if (!blob) throw new Error('The browser could not encode the image.');
-  return new Uint8Array(await blob.arrayBuffer());
+  const worker = new Worker('/drawing.worker.js');
+  const failure = new Promise<never>((_, reject) =>
+    worker.addEventListener('error', () => reject(new Error('A part of the app did not load. Reload and try again.'))),
+  );
+  const fontUri = Asset.fromModule(drawing.fontFile).uri;
+  const png = wrap<PaintPng>(worker)(drawing, fontUri, transfer(images, [...images.values()]));
+  return new Uint8Array(await Promise.race([png, failure]).finally(() => worker.terminate()));
 }
 
 export function DrawingCapture({ drawing, packFolder, onPng, onError }: DrawingCaptureProps): ReactNode {

@@ -18,6 +18,8 @@ export interface Drawing {
   width: number;
   height: number;
   fontFamily: string;
+  /** The same font as an imported asset, for a painter that cannot see the loaded ones. */
+  fontFile: number;
   shapes: Shape[];
 }
 

@@ -54,6 +54,7 @@ export async function buildWeb(folder: string): Promise<void> {
     // A classic worker, since Chromium spends time on a module's code cache and then never reads it.
     define: { 'import.meta.url': 'location.href' },
   });
+  await bundleScript('src/platform/drawing.worker.ts', join(folder, 'drawing.worker.js'));
   await bundleScript('tools/web/register-service-worker.ts', join(folder, 'register-sw.js'));
   await writeServiceWorker(folder);
 

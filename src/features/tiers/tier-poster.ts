@@ -1,3 +1,4 @@
+import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
 import { sumBy } from 'es-toolkit/math';
 import type { IndexedCatalog } from '@/data/content/use-catalog';
 import type { Drawing, Shape } from '@/platform/drawing';
@@ -48,8 +49,9 @@ function tileShapes(id: string, x: number, y: number, { creatureById, elementByI
 }
 
 function scaled(shape: Shape, scale: number): Shape {
-  const lengths = Object.entries(shape).map(([key, value]) => [key, typeof value === 'number' ? value * scale : value]);
-  return Object.fromEntries(lengths) as Shape;
+  const box = { x: shape.x * scale, y: shape.y * scale, width: shape.width * scale, height: shape.height * scale };
+  if (shape.type === 'box') return { ...shape, ...box, radius: shape.radius * scale };
+  return shape.type === 'text' ? { ...shape, ...box, size: shape.size * scale } : { ...shape, ...box };
 }
 
 /** The ranked rows as a poster, in the dark theme wherever it is made. */
@@ -115,6 +117,7 @@ export function tierPoster({ name, rows }: SharedTierList, catalog: Pack): Drawi
     width: Math.floor(size.width * scale),
     height: Math.floor(size.height * scale),
     fontFamily: DISPLAY_FONT,
+    fontFile: Outfit_600SemiBold,
     shapes: scale === 1 ? shapes : shapes.map((shape) => scaled(shape, scale)),
   };
 }

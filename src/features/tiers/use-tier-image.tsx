@@ -1,6 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, startTransition, useState } from 'react';
 import { useCatalog, useOpenPack } from '@/data/content/use-catalog';
-import type { Drawing } from '@/platform/drawing';
 import { DrawingCapture } from '@/platform/drawing-capture';
 import { saveFile } from '@/platform/save-file';
 import type { SharedTierList } from '@/rules/share-payloads';
@@ -17,7 +16,7 @@ interface TierImage {
 export function useTierImage(): TierImage {
   const catalog = useCatalog();
   const { folder } = useOpenPack();
-  const [job, setJob] = useState<{ name: string; drawing: Drawing } | null>(null);
+  const [job, setJob] = useState<SharedTierList | null>(null);
   const fail = (error: unknown): void => {
     setJob(null);
     showToast({ message: `The image was not saved. ${messageOf(error)}`, lasting: true });
@@ -27,10 +26,10 @@ export function useTierImage(): TierImage {
     if (await saveFile({ name: `${name}.png`, mimeType: 'image/png', bytes })) showToast({ message: 'Image saved' });
   };
   return {
-    save: (list) => setJob({ name: list.name, drawing: tierPoster(list, catalog) }),
+    save: (list) => startTransition(() => setJob(list)),
     capture: job && (
       <DrawingCapture
-        drawing={job.drawing}
+        drawing={tierPoster(job, catalog)}
         packFolder={folder}
         onPng={(bytes) => void keep(job.name, bytes).catch(fail)}
         onError={fail}
