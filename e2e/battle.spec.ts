@@ -53,6 +53,7 @@ test('acceptance check 7: a saved team of four outlives a restart, and its red c
     // A draft is kept too.
     if (slot === 2) await reload(page);
   }
+  await expect(button(page, /Add creature/)).toHaveCount(0);
   const team = await members(page);
   await button(page, 'Save team').click();
   await page.getByLabel('Team name').fill('<b>Starters</b>');
@@ -72,7 +73,7 @@ test('acceptance check 7: a saved team of four outlives a restart, and its red c
   }
 
   await reload(page, '/elements');
-  await expect(page.getByTestId('element-chart')).toBeVisible();
+  await expect(page.getByTestId('element-chart').getByRole('button')).toHaveCount(81);
   const hit = await labels(page, 'button', new RegExp(`^(${[...attackElements].join('|')}) deals 2× to `));
   const elements = await page.getByRole('checkbox').allInnerTexts();
   expect(chips.length).toBeGreaterThan(0);
@@ -117,7 +118,7 @@ test('a team is completed from caught creatures and forms, and shared as a link'
   await page.getByRole('checkbox', { name: 'Only caught creatures' }).click();
   await expect(page.getByTestId('fill-1').getByRole('link')).toHaveText([/Brook \(Boiling\)Adds Fire with Splash/]);
   await button(page, 'Add Brook (Boiling)').click();
-  expect(await members(page)).toEqual(['Fern', 'Brook, Boiling', 'Add creature', 'Add creature']);
+  await expect.poll(() => members(page)).toEqual(['Fern', 'Brook, Boiling', 'Add creature', 'Add creature']);
 
   await button(page, 'Share link').click();
   await expect(page.getByTestId('toast')).toContainText('Link copied');
@@ -197,6 +198,9 @@ for (const { name, source, pod } of [
     await reload(page, `/compare?creatures=${creature}`);
     await expect(page.getByText('These are base stats')).toBeVisible();
     await reload(page, '/elements');
+    await expect(page.getByRole('checkbox').first()).toBeVisible();
+    const elementCount = await page.getByRole('checkbox').count();
+    await expect(page.getByTestId('element-chart').getByRole('button')).toHaveCount(elementCount ** 2);
     const lastCell = page.getByTestId('element-chart').getByRole('button').last();
     await lastCell.click();
     await expect(lastCell).toHaveAttribute('aria-current', 'true');

@@ -28,9 +28,15 @@ function readBoard(page: Page): Promise<string[]> {
 const readRows = async (page: Page): Promise<string[]> =>
   (await readBoard(page)).filter((name) => name.startsWith('Row '));
 
+async function readWholeBoard(page: Page): Promise<string[]> {
+  await expect.poll(() => readBoard(page)).toHaveLength(5 + 97);
+  return readBoard(page);
+}
+
 async function fill(page: Page): Promise<void> {
   await button(page, 'Fill from base stats').click();
   await button(page, 'Fill').click();
+  await expect(button(page, 'Row S, 10 creatures')).toBeVisible();
   await button(page, 'Dismiss').click();
 }
 
@@ -71,8 +77,7 @@ test.describe('in a window that shows a whole list', () => {
     await app.goto('/tiers');
     await fill(app);
     await expect.poll(() => readRows(app)).toEqual(FILLED);
-    const list = await readBoard(app);
-    expect(list).toHaveLength(5 + 97);
+    const list = await readWholeBoard(app);
     await expectAccessible(app);
     const link = await shareLink(app);
     expect(link.split('#')[0]).toBe(new URL('/tiers', server.url).href);
@@ -106,7 +111,7 @@ test.describe('in a window that shows a whole list', () => {
   test('a mouse drags between rows, and Escape or a drop outside moves nothing', async ({ app }) => {
     await app.goto('/tiers');
     await fill(app);
-    const before = await readBoard(app);
+    const before = await readWholeBoard(app);
     const name = before[1]!.replace(', S', '');
     const dragOntoA = async (): Promise<void> => {
       const from = await centreOf(button(app, `${name}, S`));

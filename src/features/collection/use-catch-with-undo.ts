@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { startTransition, useCallback } from 'react';
 import { useRecordWriter } from '@/data/personal/use-records';
 import type { Collectable } from '@/rules/collection';
 import { caughtCreatureRecords, caughtFormRecords } from '@/schema/personal/collection';
@@ -19,7 +19,7 @@ export function useCatchWithUndo(): (items: readonly Collectable[], message: str
       offerUndo(message, () => {
         for (const { writer, ids } of batches) {
           const records = writer.read();
-          void writer.remove(ids.filter((id) => records.get(id)?.caughtAt === caughtAt));
+          startTransition(() => void writer.remove(ids.filter((id) => records.get(id)?.caughtAt === caughtAt)));
         }
       });
     },

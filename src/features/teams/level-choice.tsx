@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useOptimistic } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { Segmented } from '@/ui/segmented';
 import { Slider } from '@/ui/slider';
@@ -16,7 +16,14 @@ interface LevelChoiceProps {
   onChange: (level: number | null) => void;
 }
 
-export function LevelChoice({ level, suggested, onChange }: LevelChoiceProps): ReactNode {
+export function LevelChoice({ suggested, ...props }: LevelChoiceProps): ReactNode {
+  // The controls answer at once, and what the level changes follows in the background.
+  const [level, show] = useOptimistic(props.level);
+  const onChange = (next: number | null): void =>
+    startTransition(() => {
+      show(next);
+      props.onChange(next);
+    });
   const range = levelRange(useCatalog().pack.rules);
   return (
     <>

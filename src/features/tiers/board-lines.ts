@@ -24,7 +24,7 @@ export interface TileLine {
 }
 
 /** Above a row whose label is too long for its rail, and above the pool. */
-export interface TitleLine {
+interface TitleLine {
   type: 'title';
   key: string;
   row: number;

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ImageDown from 'lucide-react-native/icons/image-down';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -44,7 +45,10 @@ export function Toolbar({ lists: { list, editWithUndo }, unrankedCount, onOpenLi
       }`,
       confirmLabel: 'Fill',
     });
-    if (confirmed) editWithUndo('Filled from base stats', (rows) => fillRows(rows, creatures, tiers), undoReplace);
+    if (!confirmed) return;
+    // Sorting a large pack does not belong in the task that closes the dialog.
+    await delay(0);
+    editWithUndo('Filled from base stats', (rows) => fillRows(rows, creatures, tiers), undoReplace);
   };
   const reset = async (): Promise<void> => {
     const confirmed = await askToConfirm({

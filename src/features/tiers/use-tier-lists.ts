@@ -11,13 +11,7 @@ import { offerUndo } from '@/ui/toast';
 
 export const DEFAULT_NAME = 'My tier list';
 
-export type EditRows = (next: (rows: TierRow[]) => TierRow[]) => void;
-
-export type EditWithUndo = (
-  message: string,
-  next: (rows: TierRow[]) => TierRow[],
-  undo: (now: TierRow[], change: RowsChange) => TierRow[],
-) => void;
+type NextRows = (rows: TierRow[]) => TierRow[];
 
 export interface TierLists {
   /** Oldest first. */
@@ -29,9 +23,9 @@ export interface TierLists {
   /** Saves a list and opens it. A name that is taken gets a number. */
   create: (list: SharedTierList) => Promise<boolean>;
   /** `next` must be pure. */
-  editRows: EditRows;
+  editRows: (next: NextRows) => void;
   /** Offers an Undo, which `undo` works out from the rows as they are by then. Both functions must be pure. */
-  editWithUndo: EditWithUndo;
+  editWithUndo: (message: string, next: NextRows, undo: (now: TierRow[], change: RowsChange) => TierRow[]) => void;
   rename: (name: string) => void;
   remove: (list: TierList & { id: string }) => void;
 }
@@ -87,7 +81,7 @@ export function useTierLists(): TierLists {
     startTransition(() => void add(id, list));
     return id;
   };
-  const editRowsOf = (id: string, next: Parameters<EditRows>[0]): void =>
+  const editRowsOf = (id: string, next: NextRows): void =>
     startTransition(
       () =>
         void writer.update(id, (current) => current && { ...current, rows: next(healed(current.rows, references)) }),
