@@ -10,7 +10,7 @@ export interface SharedTierList {
   rows: { label: string; creatureIds: string[] }[];
 }
 
-export interface SharedTeam {
+interface SharedTeam {
   name: string;
   /** The sender's pack may have had another team size or level range. */
   slots: ({ creatureId: string; formId: string | null; level: number | null } | null)[];

@@ -1,4 +1,4 @@
-import { startTransition, useCallback } from 'react';
+import { startTransition } from 'react';
 import { useRecordWriter } from '@/data/personal/use-records';
 import type { Collectable } from '@/rules/collection';
 import { caughtCreatureRecords, caughtFormRecords } from '@/schema/personal/collection';
@@ -8,21 +8,18 @@ import { offerUndo } from '@/ui/toast';
 export function useCatchWithUndo(): (items: readonly Collectable[], message: string) => void {
   const creatures = useRecordWriter(caughtCreatureRecords);
   const forms = useRecordWriter(caughtFormRecords);
-  return useCallback(
-    (items, message) => {
-      const caughtAt = Date.now();
-      const batches = [
-        { writer: creatures, ids: items.flatMap(({ creature, form }) => (form ? [] : creature.id)) },
-        { writer: forms, ids: items.flatMap(({ form }) => form?.id ?? []) },
-      ];
-      for (const { writer, ids } of batches) void writer.putAll(ids.map((id) => [id, { caughtAt }]));
-      offerUndo(message, () => {
-        for (const { writer, ids } of batches) {
-          const records = writer.read();
-          startTransition(() => void writer.remove(ids.filter((id) => records.get(id)?.caughtAt === caughtAt)));
-        }
-      });
-    },
-    [creatures, forms],
-  );
+  return (items, message) => {
+    const caughtAt = Date.now();
+    const batches = [
+      { writer: creatures, ids: items.flatMap(({ creature, form }) => (form ? [] : creature.id)) },
+      { writer: forms, ids: items.flatMap(({ form }) => form?.id ?? []) },
+    ];
+    for (const { writer, ids } of batches) void writer.putAll(ids.map((id) => [id, { caughtAt }]));
+    offerUndo(message, () => {
+      for (const { writer, ids } of batches) {
+        const records = writer.read();
+        startTransition(() => void writer.remove(ids.filter((id) => records.get(id)?.caughtAt === caughtAt)));
+      }
+    });
+  };
 }

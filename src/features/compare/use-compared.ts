@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { startTransition, useCallback, useMemo } from 'react';
+import { startTransition } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import type { Creature, Form } from '@/schema/catalog';
 import { listParam, useRouteParams } from '@/ui/route-params';
@@ -19,22 +19,18 @@ export function useCompared(): [Compared[], (next: readonly Compared[]) => void]
   const { creatureById } = useCatalog();
   const { creatures, forms } = useRouteParams<'creatures' | 'forms'>();
   const navigation = useNavigation<{ setParams: (params: Record<string, string | undefined>) => void }>();
-  const compared = useMemo(() => {
-    const formIds = forms?.split(FORM_SEPARATOR) ?? [];
-    return listParam(creatures, creatureById, MAX_COMPARED).map((creature, index) => ({
-      creature,
-      form: creature.forms.find(({ id }) => id === formIds[index]) ?? null,
-    }));
-  }, [creatures, forms, creatureById]);
-  const setCompared = useCallback(
-    (next: readonly Compared[]) =>
-      startTransition(() =>
-        navigation.setParams({
-          creatures: next.map(({ creature }) => creature.id).join(',') || undefined,
-          forms: next.some(({ form }) => form) ? next.map(({ form }) => form?.id).join(FORM_SEPARATOR) : undefined,
-        }),
-      ),
-    [navigation],
-  );
+  const formIds = forms?.split(FORM_SEPARATOR) ?? [];
+  const compared = listParam(creatures, creatureById, MAX_COMPARED).map((creature, index) => ({
+    creature,
+    form: creature.forms.find(({ id }) => id === formIds[index]) ?? null,
+  }));
+
+  const setCompared = (next: readonly Compared[]): void =>
+    startTransition(() =>
+      navigation.setParams({
+        creatures: next.map(({ creature }) => creature.id).join(',') || undefined,
+        forms: next.some(({ form }) => form) ? next.map(({ form }) => form?.id).join(FORM_SEPARATOR) : undefined,
+      }),
+    );
   return [compared, setCompared];
 }

@@ -11,7 +11,10 @@ import { useRouteParams } from '@/ui/route-params';
 import { ScrollScreen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
+import { TOUCH_TARGET } from '@/ui/theme';
 import { TwoColumns } from '@/ui/two-columns';
+import { useWideWindow } from '@/ui/use-wide-window';
+import { COLUMN } from './chart-cell';
 import { ChartGrid } from './chart-grid';
 import { DefenderLookup } from './defender-lookup';
 import { type Cell, explainMultiplier, matchupAt, type Side, stateMatchup } from './explain-matchup';
@@ -55,6 +58,7 @@ function Chart({ chart }: { chart: MatchupChart }): ReactNode {
   const [side, setSide] = useState<Side>('attacking');
   const [cell, setCell] = useState<Cell | null>(null);
   const select = (next: Cell): void => startTransition(() => setCell(next));
+  const narrowCells = !useWideWindow() && COLUMN.width < TOUCH_TARGET;
   // A link that names a defender came for that answer. The order then holds, so that nothing jumps.
   const [lookupFirst] = useState(useRouteParams<'defender'>().defender !== undefined);
   // Hundreds of cells are drawn in slices, after the rest of the screen has answered.
@@ -81,7 +85,7 @@ function Chart({ chart }: { chart: MatchupChart }): ReactNode {
             : 'Tap a cell to have it explained.'}
         </Text>
       </Fill>
-      {cell && <ColumnSteps cell={cell} onSelect={setCell} />}
+      {cell && narrowCells && <ColumnSteps cell={cell} onSelect={setCell} />}
     </Row>
   );
   return (

@@ -90,7 +90,7 @@ export const NeedCard = memo(function NeedCard({ need, item, actions }: NeedCard
             ) : (
               <Text variant="heading" tone="accentText">{`${formatNumber(left)} left`}</Text>
             )}
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" style={styles.total}>
               {`Need ${formatNumber(total)}`}
               {forTalents > 0 && (byHand > 0 ? ` (${formatNumber(forTalents)} for talents)` : ' for talents')}
             </Text>
@@ -128,5 +128,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  total: { maxWidth: '100%' },
   fields: { alignItems: 'flex-start' },
 });

@@ -1,5 +1,5 @@
 import Swords from 'lucide-react-native/icons/swords';
-import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import type { TeamMember } from '@/schema/personal/battle';
 import { Button } from '@/ui/button';
@@ -27,7 +27,7 @@ export const TeamAdvice = memo(function TeamAdvice(advice: AdviceProps): ReactNo
   const [view, setView] = useState<AdviceView>(chosen ? 'counters' : 'coverage');
   useMirrorToRoute({ opponent: chosen?.creatureId, form: chosen?.formId, level: chosen?.level });
   const { attacks, lineup, rules } = advice;
-  const opponent = useMemo(() => chosen && occupantOf(chosen, catalog, attacks).fighter, [chosen, catalog, attacks]);
+  const opponent = chosen && occupantOf(chosen, catalog, attacks).fighter;
   const shown = useDeferredValue<AdviceView | null>(view, null);
   return (
     <Column gap="lg">

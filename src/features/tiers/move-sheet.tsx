@@ -111,7 +111,13 @@ export function MoveSheet({ creatureId, lists, inTurn, onClose }: MoveSheetProps
         </Row>
       )}
       <Row wrap spread>
-        {inTurn && <Text role="status" tone="muted">{`${name} is next. ${formatNumber(inTurn.left)} to go.`}</Text>}
+        {inTurn && (
+          <Text
+            role="status"
+            tone="muted"
+            style={styles.label}
+          >{`${name} is next. ${formatNumber(inTurn.left)} to go.`}</Text>
+        )}
         {inTurn && <Button label="Skip" onPress={inTurn.skip} />}
         {home && (
           <Button
