@@ -7,7 +7,8 @@ const pack = buildPack(plannerPack());
 
 it('Undo of a removed need keeps a quantity that was entered since', async () => {
   await renderApp('/needs?add=materials:ore', { pack });
-  await fireEvent.changeText(await screen.findByLabelText('Need: Ore'), '12');
+  await screen.findByText('Sold by Smithy');
+  await fireEvent.changeText(screen.getByLabelText('Need: Ore'), '12');
   for (const [typedSince, expected] of [
     [null, '12'],
     ['30', '30'],
@@ -23,9 +24,11 @@ it('Undo of a removed need keeps a quantity that was entered since', async () =>
 
 it('keeps a need whose item an update removes, and heals it', async () => {
   await renderApp('/needs?add=materials:gem', { pack });
-  await fireEvent.changeText(await screen.findByLabelText('Need: Gem'), '3');
+  await screen.findByText('The game data names no source');
+  await fireEvent.changeText(screen.getByLabelText('Need: Gem'), '3');
   await restartApp('/needs', { pack: buildPack(plannerPack({ trimmed: true })) });
   expect(await screen.findByText('Removed in update')).toBeOnTheScreen();
   await restartApp('/needs', { pack });
-  expect(await screen.findByText('3 left')).toBeOnTheScreen();
+  await screen.findByText('The game data names no source');
+  expect(screen.getByText('3 left')).toBeOnTheScreen();
 });

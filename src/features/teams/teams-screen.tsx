@@ -10,6 +10,7 @@ import { OpenLinkButton } from '@/ui/share-open-link';
 import { SharePreview, useLinkCode } from '@/ui/share-preview';
 import { TwoColumns } from '@/ui/two-columns';
 import { useLatest } from '@/ui/use-latest';
+import { useWideWindow } from '@/ui/use-wide-window';
 import { CoverageDetails } from './coverage-details';
 import { CoverageSummary } from './coverage-summary';
 import { memberOf, useLineup } from './members';
@@ -33,7 +34,8 @@ function Builder({ attacks }: { attacks: AttackBook }): ReactNode {
     [latestAdmit],
   );
   // A link that names an opponent came for its counters. The order then holds, so that nothing jumps.
-  const [adviceFirst] = useState(useRouteParams<'opponent'>().opponent !== undefined);
+  const [cameForCounters] = useState(useRouteParams<'opponent'>().opponent !== undefined);
+  const adviceFirst = !useWideWindow() && cameForCounters;
 
   const editor = (
     <Column>
