@@ -17,11 +17,13 @@ type Styles = Record<string, ViewStyle & { _web?: ViewStyle }>;
 const RUNTIME = { insets: { top: 0, right: 0, bottom: 0, left: 0 } };
 
 const systemIsDark = matchMedia('(prefers-color-scheme: dark)');
+// Chromium sends no change event if `matches` is read first, as a render during the change would.
+let isDark = systemIsDark.matches;
 const listeners = new Set<() => void>();
 let themes: Record<ThemeName, Theme>;
 let chosen: ThemeName | null = null;
 
-const themeName = (): ThemeName => chosen ?? (systemIsDark.matches ? 'dark' : 'light');
+const themeName = (): ThemeName => chosen ?? (isDark ? 'dark' : 'light');
 
 /** Style sheets name colours as CSS variables, so a change of theme only sets those. */
 function applyTheme(): void {
@@ -39,7 +41,10 @@ function subscribe(listener: () => void): () => void {
 export const StyleSheet = {
   configure(config: { themes: typeof themes }): void {
     ({ themes } = config);
-    systemIsDark.addEventListener('change', applyTheme);
+    systemIsDark.addEventListener('change', ({ matches }) => {
+      isDark = matches;
+      applyTheme();
+    });
     applyTheme();
   },
 
