@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { boxAroundMarkers } from '@/rules/marker-filter';
 import type { MapSettings } from '@/schema/personal/map';
 import { FindSheet } from './find-sheet';
@@ -26,6 +26,8 @@ export function MapSheet({ sheet, setSheet, scene, settings, actions }: MapSheet
   const { layer } = index;
   const middle = useViewMiddle(layer);
   const close = (): void => setSheet(null);
+  // Most sheets begin with a pass over the layer, which must not hold up the press that opened them.
+  if (!useDeferredValue(true, false)) return null;
 
   switch (sheet.kind) {
     case 'layers':
