@@ -33,6 +33,11 @@ export function lowerBound(length: number, isBefore: (place: number) => boolean)
   return low;
 }
 
+/** A copy only where a driver handed over a part of a larger buffer, which may start at any offset. */
+function bufferOf(bytes: Uint8Array): ArrayBuffer {
+  return (bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes)).buffer as ArrayBuffer;
+}
+
 /** A layer's markers as the compiler packed them. A marker becomes an object only when it is asked for. */
 export class MarkerIndex {
   readonly count: number;
@@ -50,9 +55,8 @@ export class MarkerIndex {
     rows: readonly MarkerColumnsTable[],
   ) {
     const columns = new Map(rows.map((row) => [row.name, row]));
-    // A copy, since a driver may hand over bytes that start at any offset of a larger buffer.
     const bytes = (name: MarkerColumnsTable['name']): ArrayBuffer =>
-      new Uint8Array(columns.get(name)?.bytes ?? []).buffer;
+      bufferOf(columns.get(name)?.bytes ?? new Uint8Array());
     this.codes = new Uint32Array(bytes('code'));
     this.count = this.codes.length;
     this.x = new Float64Array(bytes('x'));

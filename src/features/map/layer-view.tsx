@@ -1,7 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useOpenPack } from '@/data/content/use-catalog';
 import { useFilteredMarkers } from '@/data/personal/use-filtered-markers';
 import { useRecords } from '@/data/personal/use-records';
 import type { MarkerIndex } from '@/rules/marker-index';
@@ -34,7 +33,6 @@ interface LayerViewProps {
 export function LayerView({ index, state, sheet, setSheet, tools }: LayerViewProps): ReactNode {
   const { settings, actions } = state;
   const { layer } = index;
-  const { folder } = useOpenPack();
   const markers = useFilteredMarkers(index, settings);
   const allPins = useRecords(mapPinRecords);
   const pins = new Map([...allPins].filter(([, pin]) => pin.layerId === layer.id));
@@ -69,7 +67,6 @@ export function LayerView({ index, state, sheet, setSheet, tools }: LayerViewPro
       <View style={styles.stage}>
         {!asList && (
           <MapView
-            key={`${folder}/${layer.id}`}
             ref={map}
             scene={scene}
             choosingSpot={choosingSpot}

@@ -122,11 +122,13 @@ function Viewport({ ref, view, ...props }: MapViewProps & { view: Size }): React
   );
 }
 
-/** The tiles, markers and gestures of one layer. Give it the layer's id as its key. */
+/** The tiles, markers and gestures of one layer. */
 export function MapView(props: MapViewProps): ReactNode {
   const [view, setView] = useState<Size | null>(null);
+  const { folder } = useOpenPack();
+  const { layer } = props.scene.markers.index;
   // Every view needs the overview, so it is fetched while the frame is being measured.
-  usePackImageUri(useOpenPack().folder, tilePath(props.scene.markers.index.layer, 0, 0, 0));
+  usePackImageUri(folder, tilePath(layer, 0, 0, 0));
   return (
     <View
       testID="map frame"
@@ -138,7 +140,7 @@ export function MapView(props: MapViewProps): ReactNode {
           startTransition(() => setView({ width: layout.width, height: layout.height }));
       }}
     >
-      {view && <Viewport {...props} view={view} />}
+      {view && <Viewport key={`${folder}/${layer.id}`} {...props} view={view} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { debounce, memoize } from 'es-toolkit/function';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type Camera, pixelToView, type Size } from '@/rules/map-camera';
 import { type LiveCamera, readCamera, useCameraWatch } from '@/ui/live-camera';
 import { DISPLAY_FONT, mapColors } from '@/ui/theme';
@@ -71,6 +71,9 @@ function paint(canvas: HTMLCanvasElement, sprites: readonly Sprite[], camera: Ca
   }
 }
 
+/** A canvas takes longer to get its memory than to paint, so the next map inherits that of the last. */
+const spareCanvases: HTMLCanvasElement[] = [];
+
 class Painter {
   private canvas: HTMLCanvasElement | null = null;
   private sprites: readonly Sprite[] = [];
@@ -79,11 +82,27 @@ class Painter {
 
   constructor(private readonly live: LiveCamera) {}
 
-  show(canvas: HTMLCanvasElement | null, sprites: readonly Sprite[]): void {
-    // A new canvas gets its memory at its first stroke. That and new bitmaps are kept out of the frame's task.
-    if (canvas !== this.canvas) canvas?.getContext('2d')?.clearRect(0, 0, 1, 1);
-    for (const { picture } of sprites) if (picture) bitmapOf(picture);
+  /** Puts a blank canvas into `frame`. Returns the way to take it out again. */
+  mount(frame: HTMLElement, view: Size): () => void {
+    const canvas = spareCanvases.pop() ?? document.createElement('canvas');
+    const [width, height] = [Math.round(view.width) + 2 * MARGIN, Math.round(view.height) + 2 * MARGIN];
+    const pixels = { width: width * DENSITY, height: height * DENSITY };
+    if (canvas.width !== pixels.width || canvas.height !== pixels.height) Object.assign(canvas, pixels);
+    canvas.getContext('2d')!.clearRect(0, 0, pixels.width, pixels.height);
+    canvas.style.cssText = `position: absolute; left: ${-MARGIN}px; top: ${-MARGIN}px; width: ${width}px; will-change: transform`;
+    frame.append(canvas);
     this.canvas = canvas;
+    this.paintSoon();
+    return () => {
+      this.canvas = null;
+      canvas.remove();
+      spareCanvases.push(canvas);
+    };
+  }
+
+  show(sprites: readonly Sprite[]): void {
+    // New bitmaps are made here, to keep them out of the frame's task.
+    for (const { picture } of sprites) if (picture) bitmapOf(picture);
     this.sprites = sprites;
     this.paintSoon();
   }
@@ -115,29 +134,15 @@ class Painter {
   };
 }
 
-const withMargin = ({ width, height }: Size): Size => ({
-  width: Math.round(width) + 2 * MARGIN,
-  height: Math.round(height) + 2 * MARGIN,
-});
-
 export const SpriteLayer: typeof contract.SpriteLayer = ({ sprites, live, view }) => {
-  const canvas = useRef<HTMLCanvasElement>(null);
+  const frame = useRef<HTMLDivElement>(null);
   const [painter] = useState(() => new Painter(live));
-  useEffect(() => painter.show(canvas.current, sprites), [painter, sprites]);
-  // A change of size clears a canvas.
-  useLayoutEffect(() => painter.paintSoon(), [painter, view]);
+  useEffect(() => painter.mount(frame.current!, view), [painter, view]);
+  useEffect(() => painter.show(sprites), [painter, sprites]);
   // Unlike other text, a canvas is not drawn again when its font arrives.
   useEffect(() => {
     if (document.fonts.status === 'loading') void document.fonts.ready.then(painter.paintSoon);
   }, [painter]);
   useCameraWatch(live, serialiseCamera, painter.follow);
-  const size = withMargin(view);
-  return (
-    <canvas
-      ref={canvas}
-      width={size.width * DENSITY}
-      height={size.height * DENSITY}
-      style={{ position: 'absolute', left: -MARGIN, top: -MARGIN, ...size, willChange: 'transform' }}
-    />
-  );
+  return <div ref={frame} style={{ position: 'absolute', inset: 0 }} />;
 };
