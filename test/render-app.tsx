@@ -5,6 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { createStore, getDefaultStore } from 'jotai';
 import { contentCache } from '@/data/content/use-content';
 import { stagingFolder, tagOf, writeReceipt } from '@/data/install/install-folders';
+import { personalStoreAtom } from '@/data/personal/open-personal';
 import '@/features/shell/configure-router';
 import { withInstallLock } from '@/platform/lock';
 import { PACKS_DIRECTORY, UNZIPPED_DIRECTORY } from '@/platform/pack-layout';
@@ -45,8 +46,13 @@ async function preinstall(pack: string): Promise<void> {
   await writeReceipt(folder, { manifest, installedAt: Date.now() });
 }
 
-/** Forgets all that the app held in memory. Modules are not loaded again, so that a test's imports stay valid. */
+/** Lets writes land, then forgets all that the app held in memory. Modules stay, so that a test's imports stay valid. */
 async function endProcess(): Promise<void> {
+  await act(async () =>
+    getDefaultStore()
+      .get(personalStoreAtom)
+      ?.query(async () => {}),
+  );
   await cleanup();
   await withInstallLock(async () => {});
   contentCache.clear();
@@ -55,11 +61,6 @@ async function endProcess(): Promise<void> {
 }
 
 afterEach(endProcess);
-
-/** Waits until the player's last change is on disk. */
-async function waitForSave(): Promise<void> {
-  await waitFor(() => expect(screen.queryByTestId('saving', { includeHiddenElements: true })).toBeNull());
-}
 
 /**
  * Launches the app at a URL, with its real routes and real SQLite, and waits for its first screen. Query it through
@@ -78,6 +79,5 @@ export async function renderApp(url = '/', { pack = SAMPLE_PACK }: Launch = {}):
 
 /** Kills the app once its writes have landed and launches it again, after an update to `pack` if one is given. */
 export async function restartApp(url = '/', { pack = null }: Launch = {}): Promise<void> {
-  await waitForSave();
   await renderApp(url, { pack });
 }
