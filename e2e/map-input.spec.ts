@@ -87,7 +87,8 @@ test('every job of the map can be done by keyboard alone', async ({ page }) => {
   await operate(button(page, 'Find on this map'));
   await expect(page.getByRole('searchbox')).toBeFocused();
   await keyboard.type('gem');
-  await operate(button(page, /Dropped by 3 markers/));
+  await expect(button(page, /Dropped by/)).toHaveText([/^Gem/]);
+  await operate(button(page, /Dropped by/));
   await operate(button(page, 'Show as list'));
   await operate(tick(page, 'Ash Chest'));
   await operate(button(page, 'Progress: 2/3 done'));

@@ -21,6 +21,7 @@ import { ToastHost } from '@/ui/toast';
 import { useWideWindow } from '@/ui/use-wide-window';
 import type { FilterProps } from './filter-bar';
 import { formatPoint, formatProgress } from './marker-text';
+import { SIDE_WIDTH } from './panel';
 import { useCramped } from './use-cramped';
 import type { SetSheet } from './use-open-sheet';
 import { useViewMiddle } from './use-view-middle';
@@ -111,16 +112,15 @@ export function MapButtons({ markers, onAddPin, onZoom }: MapButtonsProps): Reac
   );
 }
 
-/** On a phone the toast would lie over the zoom buttons or the panel, so it gets a place between them. */
+/** The toast would lie over the zoom buttons or the panel, so it gets a place between them. */
 export function MapToast(): ReactNode {
   const focused = useIsFocused();
   const wide = useWideWindow();
   const cramped = useCramped();
   return (
     focused &&
-    !wide &&
     !cramped && (
-      <View style={[styles.toast, styles.seeThrough]}>
+      <View style={[styles.toast, wide && styles.besidePanel, styles.seeThrough]}>
         <ToastHost inSheet />
       </View>
     )
@@ -140,6 +140,7 @@ const styles = StyleSheet.create(({ colors }) => ({
   },
   buttons: { gap: space.sm, marginLeft: 'auto' },
   toast: { alignItems: 'center' },
+  besidePanel: { alignItems: 'flex-end', paddingLeft: space.md + SIDE_WIDTH },
   inLine: { flexDirection: 'row' },
   floating: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
   active: { backgroundColor: colors.accentSoft },

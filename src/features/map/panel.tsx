@@ -16,7 +16,7 @@ import { useCramped } from './use-cramped';
 import { useSwipeDown } from './use-swipe-down';
 
 const HEIGHT_SHARE = 0.58;
-const SIDE_WIDTH = 380;
+export const SIDE_WIDTH = 380;
 const CLEARANCE = 40;
 
 /** The part of the map that an open panel leaves in view, in points from the map's middle. */
