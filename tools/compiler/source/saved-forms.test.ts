@@ -125,6 +125,13 @@ it('reads the encoding that pack.json names, except in a file with a byte order 
   expect(data.entries.map(({ name }) => name)).toEqual(['Café', 'Jötunn', 'Огонь']);
 });
 
+it('does not garble a UTF-8 table in a pack that names another encoding', async () => {
+  expect(await read({ 'pack.json': packJson({ encoding: 'windows-1252' }), 'creatures.csv': CLEAN })).toEqual({
+    data: undefined,
+    messages: [expect.stringContaining('This is UTF-8 text, but pack.json says windows-1252')],
+  });
+});
+
 describe('a workbook', () => {
   it('gives the same content, by file name or by sheet names', async () => {
     const percents = inColumn('catch_rate', (value) => ({ value, format: '0%' }));
