@@ -17,12 +17,10 @@ const SHIFTS = sortBy(
   [({ x, y }) => Math.hypot(x, y)],
 );
 
-function overlaps(one: Footprint, other: Footprint, slack: Point = { x: 0, y: 0 }): boolean {
-  return (
-    Math.abs(one.x - other.x) < (one.width + other.width) / 2 + slack.x &&
-    Math.abs(one.y - other.y) < (one.height + other.height) / 2 + slack.y
-  );
-}
+const reach = (one: Footprint, other: Footprint): Point => ({
+  x: (one.width + other.width) / 2,
+  y: (one.height + other.height) / 2,
+});
 
 /**
  * Moves each label to the nearest place that is clear of markers and of earlier labels. One that has no such place is
@@ -31,13 +29,17 @@ function overlaps(one: Footprint, other: Footprint, slack: Point = { x: 0, y: 0 
 export function placeLabels<Label extends Footprint>(labels: readonly Label[], markers: readonly Footprint[]): Label[] {
   const placed: Label[] = [];
   for (const label of labels) {
-    const near = [...markers, ...placed].filter((other) => overlaps(label, other, MAX_SHIFT));
-    const shifted = ({ x, y }: Point): Label => ({ ...label, x: label.x + x, y: label.y + y });
-    const shift = SHIFTS.find((by) => {
-      const spot = shifted(by);
-      return !near.some((other) => overlaps(spot, other));
-    });
-    if (shift && placed.push(shifted(shift)) === MAX_LABELS) break;
+    const near: { x: number; y: number; within: Point }[] = [];
+    for (const other of [...markers, ...placed]) {
+      const x = other.x - label.x;
+      const y = other.y - label.y;
+      const within = reach(label, other);
+      if (Math.abs(x) < within.x + MAX_SHIFT.x && Math.abs(y) < within.y + MAX_SHIFT.y) near.push({ x, y, within });
+    }
+    const shift = SHIFTS.find(
+      (by) => !near.some(({ x, y, within }) => Math.abs(x - by.x) < within.x && Math.abs(y - by.y) < within.y),
+    );
+    if (shift && placed.push({ ...label, x: label.x + shift.x, y: label.y + shift.y }) === MAX_LABELS) break;
   }
   return placed;
 }

@@ -15,8 +15,8 @@ import { serialiseCamera } from './use-camera';
 const DENSITY = Math.min(Math.ceil(devicePixelRatio), 2);
 /** In points, beyond each edge of the view. It is how far the canvas can shift before it must be painted again. */
 const MARGIN = 24;
-/** A change of size that passes unseen in the middle of a zoom. */
-const MAX_STRETCH = 0.06;
+/** How much a marker may grow or shrink in the middle of a zoom: three points. */
+const MAX_STRETCH = 0.11;
 /** This long after the last move, the canvas is made sharp. */
 const SETTLE_MILLISECONDS = 120;
 /** How far a picture and a label reach from their middle, in points. */
