@@ -39,7 +39,9 @@ export function storedFiles(page: Page, { waitForInstall = true } = {}): Promise
 /** Gives the page a global `sql(text)`, which runs on the personal database through the app's own worker. */
 export async function exposePersonalSql(page: Page): Promise<void> {
   await page.evaluate(readFileSync(require.resolve('comlink'), 'utf8'));
-  await page.evaluate(
-    'globalThis.sql = async (text) => (await Comlink.wrap(storageWorker).queryPersonal(text, [])).rows',
-  );
+  // The proxy is kept: once Comlink's last one is garbage, it tells the worker to stop listening.
+  await page.evaluate(`{
+    const storage = Comlink.wrap(storageWorker);
+    globalThis.sql = async (text) => (await storage.queryPersonal(text, [])).rows;
+  }`);
 }
