@@ -11,6 +11,9 @@ import type { MapActions } from './use-map-state';
 import type { OpenSheet, SetSheet } from './use-open-sheet';
 import { useViewMiddle } from './use-view-middle';
 
+/** A route opens on this many. All of a long one would lie on top of each other. */
+const FRAMED_STOPS = 8;
+
 interface MapSheetProps {
   sheet: OpenSheet;
   setSheet: SetSheet;
@@ -93,8 +96,8 @@ export function MapSheet({ sheet, setSheet, scene, settings, actions }: MapSheet
           }}
           onStarted={(stops) => {
             actions.select(null);
-            const box = boxAroundMarkers(index, Uint32Array.from(stops));
-            if (box) actions.steer(layer.id, { box, clearOfPanel: true });
+            const box = boxAroundMarkers(index, Uint32Array.from(stops.slice(0, FRAMED_STOPS)));
+            if (box) actions.steer(layer.id, { box, aboveRoute: true });
           }}
           onClose={close}
         />

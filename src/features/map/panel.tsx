@@ -15,17 +15,18 @@ import { MarkerIcon, type MarkerLook } from './pictures';
 import { useCramped } from './use-cramped';
 import { useSwipeDown } from './use-swipe-down';
 
-const HEIGHT_SHARE = 0.58;
+/** Of the map's height: the most that a panel takes, and about what a route's does. */
+export const PANEL_SHARE = { most: 0.58, route: 0.36 } as const;
 export const SIDE_WIDTH = 380;
 const CLEARANCE = 40;
 
 /** The part of the map that an open panel leaves in view, in points from the map's middle. */
-export function areaClearOfPanel({ width, height }: Size, wide: boolean): Box {
+export function areaClearOfPanel({ width, height }: Size, wide: boolean, share: number): Box {
   return {
     left: -width / 2 + CLEARANCE + (wide ? SIDE_WIDTH : 0),
     right: width / 2 - CLEARANCE,
     top: -height / 2 + CLEARANCE * 2,
-    bottom: height / 2 - CLEARANCE - (wide ? 0 : height * HEIGHT_SHARE),
+    bottom: height / 2 - CLEARANCE - (wide ? 0 : height * share),
   };
 }
 
@@ -86,7 +87,7 @@ export function Panel({ title, subtitle, look, closeLabel, onClose, children }: 
 
 const styles = StyleSheet.create(({ colors }) => ({
   panel: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW, _web: { outlineStyle: 'none' } },
-  bottom: { maxHeight: `${HEIGHT_SHARE * 100}%`, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  bottom: { maxHeight: `${PANEL_SHARE.most * 100}%`, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   side: { ...leaf, position: 'absolute', left: space.md, bottom: space.md, width: SIDE_WIDTH, maxHeight: '80%' },
   top: { paddingTop: space.md },
   handle: { _web: { touchAction: 'none', userSelect: 'none', cursor: 'grab' } },

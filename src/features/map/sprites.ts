@@ -42,7 +42,7 @@ export interface MapRoute {
   /** A jump is fast travel, and is dashed. */
   legs: { from: Point; to: Point; jump?: boolean }[];
   /** A tap on a stop with a `markerId` counts as a tap on that marker. */
-  stops: (Point & { label: string; done?: boolean; markerId?: string })[];
+  stops: (Point & { label: string; done: boolean; isNext: boolean; markerId?: string })[];
 }
 
 export interface Scene {
@@ -129,6 +129,7 @@ export function spritesFor(scene: Scene, window: CellWindow, minScale: number): 
     opacity: stop.done ? DONE_OPACITY : 1,
     target: stop.markerId === undefined ? undefined : { kind: 'marker', id: stop.markerId },
   }));
+  const nextStop = stops.find((_, order) => scene.route?.stops[order]?.isNext);
   const selected = selectedSprite(scene);
   const things = [
     ...markers.map(({ position }) => markerSprite(scene.markers, position)),
@@ -148,7 +149,8 @@ export function spritesFor(scene: Scene, window: CellWindow, minScale: number): 
     ...things.filter(({ key }) => key !== selected?.key),
     ...(selected ? [{ key: 'halo', pixel: selected.pixel, picture: HALO }, selected] : []),
     // Reversed, so that where stops overlap the earlier one is on top.
-    ...stops.filter(near).reverse(),
+    ...stops.filter((stop) => stop !== nextStop && near(stop)).reverse(),
+    ...(nextStop ? [{ key: 'halo/next', pixel: nextStop.pixel, picture: HALO }, nextStop] : []),
   ];
 }
 

@@ -51,6 +51,7 @@ export function useRoute({ index, done }: LayerMarkers): ActiveRoute | null {
             ...stop.leg.to,
             label: `${order + 1}`,
             done: order < current || done[stop.position] === 1,
+            isNext: order === current,
             markerId: index.idAt(stop.position),
           }
         : [],

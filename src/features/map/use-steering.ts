@@ -17,11 +17,11 @@ import { type Point, toPixel } from '@/schema/map-index';
 import { mapPositionRecords } from '@/schema/personal/map';
 import { glideCamera, type LiveCamera, readCamera, useLiveCamera } from '@/ui/live-camera';
 import { useWideWindow } from '@/ui/use-wide-window';
-import { areaClearOfPanel } from './panel';
+import { areaClearOfPanel, PANEL_SHARE } from './panel';
 import { useCameraRest } from './use-camera';
 
 /** Somewhere to take the camera, in in-game coordinates: a box to frame, or a point. A point stays clear of the panel. */
-export type CameraRequest = { box: Box; clearOfPanel?: boolean } | { point: Point; closeUp: boolean };
+export type CameraRequest = { box: Box; aboveRoute?: boolean } | { point: Point; closeUp: boolean };
 
 export interface SteeringProps {
   /** Followed once, after which `onRequestFollowed` should withdraw it. */
@@ -41,10 +41,11 @@ interface Steering {
 }
 
 function cameraFor(request: CameraRequest, layer: MapLayer, stage: Stage, current: Camera, wide: boolean): Camera {
-  const { left, top, right, bottom } = areaClearOfPanel(stage.view, wide);
+  const share = 'box' in request ? PANEL_SHARE.route : PANEL_SHARE.most;
+  const { left, top, right, bottom } = areaClearOfPanel(stage.view, wide, share);
   const middle = { x: (left + right) / 2, y: (top + bottom) / 2 };
   if ('box' in request) {
-    if (!request.clearOfPanel) return frameBox(layer, stage, request.box);
+    if (!request.aboveRoute) return frameBox(layer, stage, request.box);
     const view = { width: right - left, height: Math.max(bottom - top, 1) };
     return panBy(stage, frameBox(layer, { ...stage, view }, request.box), middle);
   }
