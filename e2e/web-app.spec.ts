@@ -93,7 +93,7 @@ test('a launch shows the Dex in the chosen theme while the databases open, and o
   await reload(app, '/settings');
   await app.getByRole('radio', { name: 'Dark' }).click();
   await expect(app.locator('html')).toHaveCSS('color-scheme', 'dark');
-  await expect(app.getByTestId('saving')).toHaveCount(0);
+  await expect(app.locator('[data-saving]')).toHaveCount(0);
 
   // Another tab holds the personal database until it is closed.
   const other = await app.context().newPage();

@@ -40,7 +40,7 @@ export async function waitForApp(page: Page): Promise<void> {
 
 /** Reloads, or loads another route afresh, once the player's last change is on disk. */
 export async function reload(page: Page, route?: string): Promise<void> {
-  await expect(page.getByTestId('saving')).toHaveCount(0);
+  await expect(page.locator('[data-saving]')).toHaveCount(0);
   await (route === undefined ? page.reload() : page.goto(route));
   await waitForApp(page);
 }

@@ -1,4 +1,5 @@
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import { markSaving } from '@/platform/mark-saving';
 import { listenToOtherTabs, tellOtherTabs } from '@/platform/other-tabs';
 import { openPersonalDatabase } from '@/platform/sqlite';
 import { migrate } from './migrations';
@@ -11,6 +12,7 @@ export async function openPersonalStore(onFailure: (error: unknown) => void): Pr
   const database = await openPersonalDatabase();
   await migrate(database);
   const store = new PersonalStore(database, { onSaved: () => tellOtherTabs('personal'), onFailure });
+  store.subscribe(() => markSaving(store.isSaving()));
   listenToOtherTabs('personal', () => void store.reload().catch(onFailure));
   await store.reload();
   getDefaultStore().set(personalStoreAtom, store);

@@ -1,7 +1,5 @@
-import { type ReactNode, useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { UnistylesRuntime } from 'react-native-unistyles';
-import { usePersonalStore } from '@/data/personal/open-personal';
 import { usePreference } from '@/data/personal/use-records';
 import { launchNote } from '@/platform/launch-note';
 import { themePreference } from '@/schema/personal/settings';
@@ -30,10 +28,4 @@ export function ChosenTheme(): ReactNode {
 export function LastTheme(): ReactNode {
   useTheme(themeNote.last ?? 'system');
   return null;
-}
-
-/** Invisible. It lets a test wait for a write to land before it kills the app. */
-export function SavingMarker(): ReactNode {
-  const store = usePersonalStore();
-  return useSyncExternalStore(store.subscribe, store.isSaving) && <View testID="saving" />;
 }

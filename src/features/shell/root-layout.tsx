@@ -12,8 +12,8 @@ import { NavigationTurns } from '@/ui/navigation-turns';
 import { themes } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { useWideWindow } from '@/ui/use-wide-window';
+import { ChosenTheme, LastTheme } from './chosen-theme';
 import { Failure } from './failure';
-import { ChosenTheme, LastTheme, SavingMarker } from './personal-effects';
 import { guardScreen, StageContext } from './screen-guard';
 import { TabBar } from './tab-bar';
 import { useLaunch } from './use-launch';
@@ -53,7 +53,6 @@ export function RootLayout({ firstLoad }: { firstLoad: ReactNode }): ReactNode {
         <ToastHost />
       </View>
       {opened ? <ChosenTheme /> : <LastTheme />}
-      {opened && <SavingMarker />}
       {opened && pack && <PatResets key={pack.catalog.pack.id} />}
       <NavigationTurns />
       <DialogHost />
