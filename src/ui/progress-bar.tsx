@@ -1,10 +1,8 @@
 import { clamp } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
-import { useColors } from './use-colors';
-
-const HEIGHT = 8;
+import { StyleSheet } from 'react-native-unistyles';
+import { radius } from './theme';
 
 interface ProgressBarProps {
   label: string;
@@ -13,9 +11,8 @@ interface ProgressBarProps {
   color?: string;
 }
 
-/** Print the numbers beside it. It is SVG because on the web each new style value rewrites the style sheet. */
+/** Print the numbers beside it. */
 export function ProgressBar({ label, value, max, color }: ProgressBarProps): ReactNode {
-  const colors = useColors();
   const percent = max > 0 ? clamp((value / max) * 100, 0, 100) : 0;
   return (
     <View
@@ -25,11 +22,14 @@ export function ProgressBar({ label, value, max, color }: ProgressBarProps): Rea
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percent)}
+      style={styles.track}
     >
-      <Svg width="100%" height={HEIGHT}>
-        <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={colors.raised} />
-        <Rect width={`${percent}%`} height={HEIGHT} rx={HEIGHT / 2} fill={color ?? colors.accent} />
-      </Svg>
+      <View style={[styles.filled, { width: `${percent}%` }, color !== undefined && { backgroundColor: color }]} />
     </View>
   );
 }
+
+const styles = StyleSheet.create(({ colors }) => ({
+  track: { alignSelf: 'stretch', height: 8, borderRadius: radius.pill, backgroundColor: colors.raised },
+  filled: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.accent },
+}));

@@ -45,7 +45,7 @@ export function StatChart({ stats, ceiling, max, color }: BarsProps & { ceiling?
             <Text variant="name" center testID={`stat-${key}`}>
               {stats[key]}
             </Text>
-            <Text variant="caption" tone="muted" center style={tight && styles.tightLabel}>
+            <Text variant="label" tone="muted" center style={tight && styles.tightLabel}>
               {statLabels[key]}
             </Text>
           </View>

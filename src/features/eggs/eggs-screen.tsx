@@ -98,7 +98,7 @@ function EggList({ eggs }: { eggs: Egg[] }): ReactNode {
   return (
     <>
       <View style={styles.line}>
-        <SearchField label="Find an egg, or what it hatches" value={typed} onChangeText={setTyped} />
+        <SearchField label="Find an egg or creature" value={typed} onChangeText={setTyped} />
       </View>
       <EggLines eggs={eggs} trackers={trackers} typed={sought} />
     </>

@@ -47,7 +47,7 @@ it('player case: with a reset at 04:00, a pat at 23:59 still counts at 00:01 and
 it('finds eggs by what they hatch, and keeps the tracker of an egg that an update removes', async () => {
   jest.setSystemTime(new Date(2026, 4, 1, 12));
   await renderApp('/eggs', { pack });
-  await fireEvent.changeText(await screen.findByLabelText('Find an egg, or what it hatches'), 'jot');
+  await fireEvent.changeText(await screen.findByLabelText('Find an egg or creature'), 'jot');
   expect(screen.getByText('2 pats a day · Jötunn 25%, Cindle 75%')).toBeOnTheScreen();
   expect(screen.queryByText('Moss Egg')).toBeNull();
 

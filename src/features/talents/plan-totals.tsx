@@ -9,7 +9,7 @@ import { Badge } from '@/ui/badge';
 import { Chip, ChipGroup, ChipStrip } from '@/ui/chip';
 import { EntryChip } from '@/ui/entry-link';
 import { formatCount, formatNumber } from '@/ui/format';
-import { Row } from '@/ui/layout';
+import { Fill, Row } from '@/ui/layout';
 import { entryPageHref } from '@/ui/routes';
 import { Text } from '@/ui/text';
 import { TOUCH_TARGET } from '@/ui/theme';
@@ -47,7 +47,9 @@ export function PlanTotals({ totals }: { totals: TalentTotals }): ReactNode {
       </Row>
       {materials.length === 0 ? (
         <Row style={styles.line}>
-          <Text tone="muted">No materials needed</Text>
+          <Fill>
+            <Text tone="muted">No materials needed</Text>
+          </Fill>
         </Row>
       ) : (
         <Materials label="Materials">
