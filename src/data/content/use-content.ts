@@ -1,4 +1,4 @@
-import { keepPreviousData, QueryClient, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, QueryClient, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useDeferredValue } from 'react';
 import type { Documents } from '@/schema/content-tables';
 import { readDocument } from './documents';
@@ -35,12 +35,11 @@ export function useContent<Args extends unknown[], Result>(
   { keepPrevious = false }: { keepPrevious?: boolean } = {},
 ): Result | undefined {
   const { folder, database } = useOpenPack();
+  const read = { queryKey: [folder, query.name, ...args], queryFn: () => query.run(database, ...args) };
+  // The read then runs while its screen is being rendered. `useQuery` alone would start it once that is over.
+  usePrefetchQuery(read, contentCache);
   const { data } = useQuery<Result>(
-    {
-      queryKey: [folder, query.name, ...args],
-      queryFn: () => query.run(database, ...args),
-      placeholderData: keepPrevious ? keepPreviousData : undefined,
-    },
+    { ...read, placeholderData: keepPrevious ? keepPreviousData : undefined },
     contentCache,
   );
   // What a result brings to the screen is rendered in the background, so that it never holds up a touch or a key.
