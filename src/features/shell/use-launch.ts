@@ -1,7 +1,7 @@
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
 import { noop } from 'es-toolkit/function';
 import { loadAsync } from 'expo-font';
-import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { openInstalledPack } from '@/data/install/installed-pack';
 import { openPersonalStore } from '@/data/personal/open-personal';
 import { messageOf } from '@/ui/format';
@@ -14,6 +14,9 @@ export type Launch =
   | { status: 'failed'; message: string; retry: () => void };
 
 const loadFont = (): Promise<void> => loadAsync(DISPLAY_FONT, Outfit_600SemiBold);
+
+// Ahead of the first render, which may already show the Dex. `useLaunch` asks again, and reports a failure.
+void loadFont().catch(noop);
 
 function reportFailedSave(error: unknown): void {
   showToast({ message: `Your last change was not saved. ${messageOf(error)}`, lasting: true });
@@ -29,7 +32,5 @@ export function useLaunch(): Launch {
     );
   }, []);
   useEffect(open, [open]);
-  // Before the first frame too, which may already show the Dex. `open` reports a failure.
-  useLayoutEffect(() => void loadFont().catch(noop), []);
   return launch;
 }
