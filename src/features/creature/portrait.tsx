@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useCollection, useMark } from '@/data/personal/use-collection';
@@ -24,7 +24,13 @@ export function Portrait({ creature, form, color, onChooseForm }: PortraitProps)
   const collection = useCollection();
   const mark = useMark();
   const formId = form?.id ?? null;
-  const caught = collection.has(creature.id, formId);
+  // The chip answers at once, and the screens beneath that show the collection follow in the background.
+  const [caught, showCaught] = useOptimistic(collection.has(creature.id, formId));
+  const toggle = (): void =>
+    startTransition(() => {
+      showCaught(!caught);
+      mark(creature.id, formId, !caught);
+    });
   const shown = { ...(form ?? creature), name: creature.name };
   return (
     <Column gap="xs">
@@ -40,7 +46,7 @@ export function Portrait({ creature, form, color, onChooseForm }: PortraitProps)
             ))}
           </Row>
           <Row>
-            <Chip label="Caught" icon={Circle} selected={caught} onPress={() => mark(creature.id, formId, !caught)} />
+            <Chip label="Caught" icon={Circle} selected={caught} onPress={toggle} />
           </Row>
         </Column>
       </View>

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, startTransition, useMemo, useState } from 'react';
 import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
 import { useNeeds } from '@/data/personal/use-needs';
 import { usePreference } from '@/data/personal/use-records';
@@ -80,7 +80,9 @@ export function RouteSheet({
 
   const onStart = (stops: number[]): void => {
     const markerIds = stops.map((at) => index.idAt(at));
-    setRoute({ layerId: index.layer.id, start: { x: start.x, y: start.y }, markerIds, passed: 0 });
+    startTransition(() =>
+      setRoute({ layerId: index.layer.id, start: { x: start.x, y: start.y }, markerIds, passed: 0 }),
+    );
     if (earlier) offerUndo('Your earlier route was replaced', () => setRoute(earlier));
     onClose();
     onStarted(stops);
