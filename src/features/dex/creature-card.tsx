@@ -1,4 +1,4 @@
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -11,7 +11,7 @@ import { formatDexNumber } from '@/ui/format';
 import { Icon } from '@/ui/icon';
 import { creatureHref } from '@/ui/routes';
 import { Text } from '@/ui/text';
-import { leaf, space, tint } from '@/ui/theme';
+import { leaf, radius, space, tint } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 interface CreatureCardProps {
@@ -52,17 +52,24 @@ export const CreatureCard = memo(function CreatureCard({ creature, caught, showT
       )}
       {caught && (
         <View style={styles.caught}>
-          <Icon glyph={CircleCheckBig} size={16} tone="good" />
+          <Icon glyph={Check} size={14} tone="surface" />
         </View>
       )}
     </Touchable>
   );
 });
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create(({ colors }) => ({
   card: { ...leaf, flexGrow: 1, alignItems: 'center', gap: 2, margin: space.xs, paddingVertical: space.sm },
   top: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 10, paddingRight: 6 },
   number: { flex: 1 },
   name: { maxWidth: '100%', paddingHorizontal: 2 },
-  caught: { position: 'absolute', top: 32, left: space.sm },
-});
+  caught: {
+    position: 'absolute',
+    top: 32,
+    left: space.sm,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.good,
+  },
+}));
