@@ -10,7 +10,7 @@ export type Shape =
   | (Box & { type: 'box'; color: string; radius: number })
   /** One line, centred vertically and made smaller if it is too long. */
   | (Box & { type: 'text'; text: string; color: string; size: number; align: 'left' | 'center' })
-  /** From the installed pack. */
+  /** An icon of the installed pack. It is square, and so is its box. */
   | (Box & { type: 'image'; path: string });
 
 /** Shapes, from the back to the front. */

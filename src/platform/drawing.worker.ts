@@ -1,8 +1,16 @@
-// Painting and encoding a large picture would hold the page up for seconds.
+// Decoding, painting and encoding a large picture would hold the page up for seconds.
 import { expose } from 'comlink';
 import type { Drawing, Shape } from './drawing';
 
-function draw(context: OffscreenCanvasRenderingContext2D, shape: Shape, fontFamily: string, image?: ImageBitmap): void {
+/** By their paths in the pack. */
+type Images = Map<string, Blob | null>;
+
+async function draw(
+  context: OffscreenCanvasRenderingContext2D,
+  shape: Shape,
+  fontFamily: string,
+  images: Images,
+): Promise<void> {
   const { x, y, width, height } = shape;
   if (shape.type === 'box') {
     context.fillStyle = shape.color;
@@ -15,19 +23,24 @@ function draw(context: OffscreenCanvasRenderingContext2D, shape: Shape, fontFami
     context.textAlign = shape.align;
     context.textBaseline = 'middle';
     context.fillText(shape.text, shape.align === 'center' ? x + width / 2 : x, y + height / 2, width);
-  } else if (image) {
-    context.drawImage(image, Math.round(x + (width - image.width) / 2), Math.round(y + (height - image.height) / 2));
+  } else {
+    const blob = images.get(shape.path);
+    if (!blob) throw new Error(`The pack has no file "${shape.path}".`);
+    context.drawImage(
+      await createImageBitmap(blob, { resizeWidth: width, resizeHeight: height, resizeQuality: 'high' }),
+      x,
+      y,
+    );
   }
 }
 
-/** `images` has each image shape's picture, at its final size, under the shape's index. */
-async function paintPng(drawing: Drawing, fontUri: string, images: Map<number, ImageBitmap>): Promise<ArrayBuffer> {
+async function paintPng(drawing: Drawing, fontUri: string, images: Images): Promise<ArrayBuffer> {
   const { width, height, fontFamily, shapes } = drawing;
   (self as unknown as FontFaceSource).fonts.add(await new FontFace(fontFamily, `url("${fontUri}")`).load());
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser has no room for an image of this size.');
-  shapes.forEach((shape, index) => draw(context, shape, fontFamily, images.get(index)));
+  for (const shape of shapes) await draw(context, shape, fontFamily, images);
   return (await canvas.convertToBlob()).arrayBuffer();
 }
 

@@ -9,11 +9,6 @@ function imageUri(folder: string, path: string): string {
   return `${folderUri}/${path.split('/').map(encodeURIComponent).join('/')}`;
 }
 
-/** A URI that an image view can show. On the web it rejects when the pack has no such file. */
-export async function packImageUri(folder: string, path: string): Promise<string> {
-  return imageUri(folder, path);
-}
-
 /** Null for a null path and, on the web, until the image has been read for the first time. */
 export function usePackImageUri(folder: string, path: string | null): string | null {
   return path === null ? null : imageUri(folder, path);

@@ -26,12 +26,12 @@ async function load(image: ImageAddress): Promise<string> {
   return uri;
 }
 
-export const packImageUri: typeof contract.packImageUri = (folder, path) => {
+function loadOnce(folder: string, path: string): Promise<string> {
   const key = keyOf(folder, path);
   const uri = loading.get(key) ?? load({ folder, path });
   loading.set(key, uri);
   return uri;
-};
+}
 
 export const usePackImageUri: typeof contract.usePackImageUri = (folder, path) => {
   const [arrived, setArrived] = useState<{ key: string; uri: string }>();
@@ -41,7 +41,7 @@ export const usePackImageUri: typeof contract.usePackImageUri = (folder, path) =
   useEffect(() => {
     if (path === null || uri !== null) return;
     let isWanted = true;
-    packImageUri(folder, path).then(
+    loadOnce(folder, path).then(
       (loadedUri) => isWanted && setArrived({ key: keyOf(folder, path), uri: loadedUri }),
       // A missing image leaves its place empty, as it does on a phone.
       () => {},

@@ -1,7 +1,7 @@
 import { expose } from 'comlink';
 import * as contentDatabases from './storage-worker/content-databases';
 import * as packFiles from './storage-worker/pack-files';
-import { imageUris } from './storage-worker/pack-images';
+import { imageBlobs, imageUris } from './storage-worker/pack-images';
 import { queryPersonal } from './storage-worker/personal-database';
 import { listZip, unzip } from './storage-worker/unzip';
 
@@ -14,7 +14,7 @@ async function findProblem(): Promise<string | null> {
   }
 }
 
-const api = { findProblem, ...packFiles, ...contentDatabases, queryPersonal, imageUris, listZip, unzip };
+const api = { findProblem, ...packFiles, ...contentDatabases, queryPersonal, imageBlobs, imageUris, listZip, unzip };
 
 export type StorageApi = typeof api;
 

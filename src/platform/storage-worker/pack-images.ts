@@ -19,17 +19,17 @@ const imagesOf = memoize(async (folder: string) => {
   return { bytes, places: new Map(JSON.parse(index) as ImageIndex) };
 });
 
-/** The URL names a stretch of a file on disk, so keeping it costs no memory. */
-async function imageUri({ folder, path }: ImageAddress): Promise<string | null> {
-  const { bytes, places } = await imagesOf(folder);
-  const place = places.get(path);
-  if (!place) return null;
-  const [offset, size] = place;
-  // Browsers recognise every other image format by its first bytes.
-  const type = path.endsWith('.svg') ? 'image/svg+xml' : 'application/octet-stream';
-  return URL.createObjectURL(bytes.slice(offset, offset + size, type));
+/** Null for an image that the pack lacks. A blob names a stretch of a file on disk, so keeping it costs no memory. */
+export function imageBlobs(images: ImageAddress[]): Promise<(Blob | null)[]> {
+  return Promise.all(
+    images.map(async ({ folder, path }) => {
+      const { bytes, places } = await imagesOf(folder);
+      const place = places.get(path);
+      return place ? bytes.slice(place[0], place[0] + place[1], 'image/webp') : null;
+    }),
+  );
 }
 
-export function imageUris(images: ImageAddress[]): Promise<(string | null)[]> {
-  return Promise.all(images.map(imageUri));
+export async function imageUris(images: ImageAddress[]): Promise<(string | null)[]> {
+  return (await imageBlobs(images)).map((blob) => blob && URL.createObjectURL(blob));
 }
