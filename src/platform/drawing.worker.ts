@@ -1,5 +1,5 @@
 // Decoding, painting and encoding a large picture would hold the page up for seconds.
-import { expose } from 'comlink';
+import { expose, transfer } from 'comlink';
 import type { Drawing, Shape } from './drawing';
 
 /** By their paths in the pack. */
@@ -41,7 +41,8 @@ async function paintPng(drawing: Drawing, fontUri: string, images: Images): Prom
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser has no room for an image of this size.');
   for (const shape of shapes) await draw(context, shape, fontFamily, images);
-  return (await canvas.convertToBlob()).arrayBuffer();
+  const png = await (await canvas.convertToBlob()).arrayBuffer();
+  return transfer(png, [png]);
 }
 
 export type PaintPng = typeof paintPng;
