@@ -13,8 +13,9 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
 ];
 
-/** Only the date is fake. It runs by itself, and `jest.setSystemTime` moves it. */
+/** Only the date is fake. It starts alike on every run, goes on by itself, and `jest.setSystemTime` moves it. */
 const fakeTimers = {
+  now: Date.parse('2026-05-01T09:10:00Z'),
   enableGlobally: true,
   advanceTimers: 1,
   doNotFake: [

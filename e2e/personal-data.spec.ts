@@ -65,6 +65,8 @@ test('player case: export, clear and import restore everything; a second or a cu
 }) => {
   const titleColor = () =>
     app.getByRole('heading', { name: 'Settings' }).evaluate((title) => getComputedStyle(title).color);
+  // On any later game day, the app would clear the backup's pats.
+  await app.clock.setSystemTime(JSON.parse(BACKUP.toString()).exportedAt);
   await reload(app, '/settings');
   const lightInk = await titleColor();
   await importBackup(app, BACKUP);

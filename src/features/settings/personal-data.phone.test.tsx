@@ -33,6 +33,8 @@ async function exportBackup() {
 }
 
 test('acceptance check 12: clearing removes every record and keeps the game data; the export restores them', async () => {
+  // On any later game day, the app would clear the backup's pats.
+  jest.setSystemTime(new Date(JSON.parse(readFileSync(BACKUP, 'utf8')).exportedAt));
   await renderApp('/settings');
   await importBackup(BACKUP);
   const exported = await exportBackup();
