@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type GestureResponderEvent, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { claimLinkPress } from '@/platform/link-press';
@@ -21,13 +21,16 @@ export function Touchable({ href, follow, onPress, style, disabled, ...props }: 
     onPress?.();
     if (href !== undefined && claimLinkPress(event)) (follow ?? pushOnce)(href);
   };
+  // On the web, `Pressable` takes up a new handler only after the paint. A press just then would act on the last screen.
+  const latestPress = useRef(press);
+  useLayoutEffect(() => void (latestPress.current = press));
   return (
     <Pressable
       role={href === undefined ? 'button' : 'link'}
       {...props}
       {...(href !== undefined && { href })}
       disabled={disabled}
-      onPress={press}
+      onPress={(event) => latestPress.current(event)}
       {...withPressFeedback([style, disabled === true && styles.disabled])}
     />
   );
