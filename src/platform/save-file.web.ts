@@ -4,9 +4,9 @@ import { type FileToSave, safeFileName } from './file-to-save';
 const KEEP_MILLISECONDS = 60_000;
 
 /** A download. Browsers do not tell whether the player kept it. */
-export async function saveFile({ name, mimeType, bytes }: FileToSave): Promise<boolean> {
+export async function saveFile({ name, mimeType, content }: FileToSave): Promise<boolean> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
   link.download = safeFileName(name);
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), KEEP_MILLISECONDS);

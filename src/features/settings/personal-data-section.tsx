@@ -32,7 +32,7 @@ export function PersonalDataSection(): ReactNode {
     const kept = await saveFile({
       name: `creature-reference-backup-${exportedAt.toISOString().slice(0, 10)}.json`,
       mimeType: BACKUP_TYPE,
-      bytes: new TextEncoder().encode(await serialiseBackup({ exportedAt, records })),
+      content: await serialiseBackup({ exportedAt, records }),
     });
     if (kept) showToast({ message: `Exported ${formatCount(records.length, 'record')}` });
   };

@@ -21,9 +21,9 @@ export function useTierImage(): TierImage {
     setJob(null);
     showToast({ message: `The image was not saved. ${messageOf(error)}`, lasting: true });
   };
-  const keep = async (name: string, bytes: Uint8Array): Promise<void> => {
+  const keep = async (name: string, content: Uint8Array): Promise<void> => {
     setJob(null);
-    if (await saveFile({ name: `${name}.png`, mimeType: 'image/png', bytes })) showToast({ message: 'Image saved' });
+    if (await saveFile({ name: `${name}.png`, mimeType: 'image/png', content })) showToast({ message: 'Image saved' });
   };
   return {
     save: (list) => startTransition(() => setJob(list)),
