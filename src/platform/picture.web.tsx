@@ -6,7 +6,9 @@ export function Picture({ uri, size, tintColor }: PictureProps): ReactNode {
   const box = { width: size, height: size, flexShrink: 0 };
   if (uri === null) return <div style={box} />;
   if (tintColor === undefined) {
-    return <img src={uri} alt="" draggable={false} style={{ ...box, objectFit: 'contain', pointerEvents: 'none' }} />;
+    const style = { ...box, objectFit: 'contain', pointerEvents: 'none' } as const;
+    // Lazy, or every picture of a screen would start to load within the task that adds them.
+    return <img loading="lazy" src={uri} alt="" draggable={false} style={style} />;
   }
   return <div style={{ ...box, backgroundColor: tintColor, mask: `url("${uri}") center / contain no-repeat` }} />;
 }

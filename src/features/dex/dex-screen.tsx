@@ -20,7 +20,7 @@ import { FilterBar } from './filter-bar';
 const LIST_PADDING = { sides: space.md, bottom: space.lg };
 const CARD_HEIGHT = 153;
 
-export function DexScreen(): ReactNode {
+function Grid(): ReactNode {
   const { creatures } = useCatalog();
   // A chip answers at once, and the grid follows in the background.
   const filters = useDeferredValue(useAtomValue(dexFiltersAtom));
@@ -37,33 +37,35 @@ export function DexScreen(): ReactNode {
   const filtered = filters.elementIds.length > 0 || filters.regionId !== null || filters.caught !== 'all';
   const total = formatCount(creatures.length, 'creature');
   return (
+    <LongList
+      ref={list}
+      testID="dex-grid"
+      items={shown}
+      columns={columns}
+      rowHeight={CARD_HEIGHT}
+      keyOf={(creature) => creature.id}
+      renderItem={(item) => <CreatureCard creature={item} caught={hasAny(item)} showTotal={order === 'total'} />}
+      padding={LIST_PADDING}
+      header={
+        <Row wrap spread style={{ padding: space.xs }}>
+          <Text variant="label" tone="muted" role="status">
+            {filtered ? `${formatNumber(shown.length)} of ${total}` : total}
+          </Text>
+          {filtered && <Button label="Clear filters" kind="quiet" onPress={() => setFilters(NO_FILTERS)} />}
+        </Row>
+      }
+      empty={
+        <EmptyState icon={SearchX} title="No creature matches" message="Clear the filters, or choose fewer of them." />
+      }
+    />
+  );
+}
+
+export function DexScreen(): ReactNode {
+  return (
     <Screen title="Dex" width="wide">
       <FilterBar />
-      <LongList
-        ref={list}
-        testID="dex-grid"
-        items={shown}
-        columns={columns}
-        rowHeight={CARD_HEIGHT}
-        keyOf={(creature) => creature.id}
-        renderItem={(item) => <CreatureCard creature={item} caught={hasAny(item)} showTotal={order === 'total'} />}
-        padding={LIST_PADDING}
-        header={
-          <Row wrap spread style={{ padding: space.xs }}>
-            <Text variant="label" tone="muted" role="status">
-              {filtered ? `${formatNumber(shown.length)} of ${total}` : total}
-            </Text>
-            {filtered && <Button label="Clear filters" kind="quiet" onPress={() => setFilters(NO_FILTERS)} />}
-          </Row>
-        }
-        empty={
-          <EmptyState
-            icon={SearchX}
-            title="No creature matches"
-            message="Clear the filters, or choose fewer of them."
-          />
-        }
-      />
+      <Grid />
     </Screen>
   );
 }

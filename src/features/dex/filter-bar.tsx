@@ -1,11 +1,12 @@
 import { xor } from 'es-toolkit/array';
-import { useAtom } from 'jotai';
+import { useAtom, useSetAtom } from 'jotai';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useCatalog } from '@/data/content/use-catalog';
+import type { Element } from '@/schema/catalog';
 import { Chip, ChipStrip } from '@/ui/chip';
 import { ElementMark } from '@/ui/element';
 import type { Glyph } from '@/ui/icon';
@@ -42,6 +43,18 @@ function ChoiceChip<Id extends string>({ title, icon, choices, value, onChange }
   );
 }
 
+function ElementChip({ element, selected }: { element: Element; selected: boolean }): ReactNode {
+  const setFilters = useSetAtom(dexFiltersAtom);
+  return (
+    <Chip
+      label={element.name}
+      leading={<ElementMark element={element} size={20} />}
+      selected={selected}
+      onPress={() => setFilters((filters) => ({ ...filters, elementIds: xor(filters.elementIds, [element.id]) }))}
+    />
+  );
+}
+
 export function FilterBar(): ReactNode {
   const { elements, regions } = useCatalog();
   const [filters, setFilters] = useAtom(dexFiltersAtom);
@@ -69,13 +82,7 @@ export function FilterBar(): ReactNode {
       </ChipStrip>
       <ChipStrip label="Elements">
         {elements.map((element) => (
-          <Chip
-            key={element.id}
-            label={element.name}
-            leading={<ElementMark element={element} size={20} />}
-            selected={filters.elementIds.includes(element.id)}
-            onPress={() => setFilters({ ...filters, elementIds: xor(filters.elementIds, [element.id]) })}
-          />
+          <ElementChip key={element.id} element={element} selected={filters.elementIds.includes(element.id)} />
         ))}
       </ChipStrip>
     </View>

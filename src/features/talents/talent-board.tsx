@@ -22,7 +22,7 @@ interface TalentBoardProps {
   children?: ReactNode;
 }
 
-/** The graph, the chosen node and the totals.  */
+/** The graph, the chosen node and the totals. */
 export function TalentBoard({ build, actions, bar, children }: TalentBoardProps): ReactNode {
   const wide = useWideWindow();
   const [chosenId, setChosenId] = useState(useRouteParams<'node'>().node);

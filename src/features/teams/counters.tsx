@@ -6,6 +6,7 @@ import type { TeamMember } from '@/schema/personal/battle';
 import { Badge } from '@/ui/badge';
 import { EFFECTIVENESS_WORDS } from '@/ui/effectiveness';
 import { formatMultiplier } from '@/ui/format';
+import { Gradually } from '@/ui/gradually';
 import { Card, Column, Section } from '@/ui/layout';
 import { ListSection } from '@/ui/list-section';
 import { ShortList } from '@/ui/short-list';
@@ -33,7 +34,7 @@ const Results = memo(function Results(props: AdviceProps & { opponent: Fighter }
   const covered = superHits(lineup.fighters, opponent.elements, rules).length > 0;
   const order = 'Most damage dealt, then least taken, then highest base total.';
   return (
-    <>
+    <Gradually>
       <ListSection
         title="Your team against it"
         action={<Badge label={covered ? 'Covered' : 'Not covered'} kind={covered ? 'good' : 'danger'} />}
@@ -74,7 +75,7 @@ const Results = memo(function Results(props: AdviceProps & { opponent: Fighter }
           </Card>
         )}
       </Section>
-    </>
+    </Gradually>
   );
 });
 

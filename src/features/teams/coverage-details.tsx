@@ -7,6 +7,7 @@ import { type BattleRules, type ElementReport, type Fighter, teamReport } from '
 import { ColumnChart } from '@/ui/column-chart';
 import { ElementMark } from '@/ui/element';
 import { formatMultiplier } from '@/ui/format';
+import { Gradually } from '@/ui/gradually';
 import { Card, Column, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { ListSection } from '@/ui/list-section';
@@ -63,45 +64,47 @@ export function CoverageDetails({ fighters, rules }: { fighters: readonly Fighte
   );
   return (
     <Column gap="xl">
-      <Section
-        title="Coverage"
-        hint={`Members that hit each element for ${formatMultiplier(rules.superEffective)} or more.`}
-      >
-        <Card>
-          {chunk(elements, Math.ceil(elements.length / rowCount)).map((reports, row) => (
-            <Bars key={row} reports={reports} teamSize={fighters.length} />
-          ))}
-        </Card>
-      </Section>
-      <ListSection
-        title="Shared weaknesses"
-        items={sharedWeaknesses}
-        empty="None: no element is super-effective against two members."
-      >
-        {({ elementId, weakMembers }) => (
-          <ElementRow
-            key={elementId}
-            elementId={elementId}
-            detail={weakMembers
-              .map(({ member, multiplier }) => `${nameOf(member)} takes ${formatMultiplier(multiplier)}`)
-              .join('\n')}
-          />
-        )}
-      </ListSection>
-      <ListSection
-        title="Who hits what"
-        hint={levelsUnknown ? 'A skill whose level the game data does not give counts at any level.' : undefined}
-        items={elements.filter(({ hits }) => hits.length > 0)}
-        limit={9}
-      >
-        {({ elementId, hits }) => (
-          <ElementRow
-            key={elementId}
-            elementId={elementId}
-            detail={hits.map((hit) => `${nameOf(hit.attacker)}: ${describeHit(hit)}`).join('\n')}
-          />
-        )}
-      </ListSection>
+      <Gradually wait={1}>
+        <Section
+          title="Coverage"
+          hint={`Members that hit each element for ${formatMultiplier(rules.superEffective)} or more.`}
+        >
+          <Card>
+            {chunk(elements, Math.ceil(elements.length / rowCount)).map((reports, row) => (
+              <Bars key={row} reports={reports} teamSize={fighters.length} />
+            ))}
+          </Card>
+        </Section>
+        <ListSection
+          title="Shared weaknesses"
+          items={sharedWeaknesses}
+          empty="None: no element is super-effective against two members."
+        >
+          {({ elementId, weakMembers }) => (
+            <ElementRow
+              key={elementId}
+              elementId={elementId}
+              detail={weakMembers
+                .map(({ member, multiplier }) => `${nameOf(member)} takes ${formatMultiplier(multiplier)}`)
+                .join('\n')}
+            />
+          )}
+        </ListSection>
+        <ListSection
+          title="Who hits what"
+          hint={levelsUnknown ? 'A skill whose level the game data does not give counts at any level.' : undefined}
+          items={elements.filter(({ hits }) => hits.length > 0)}
+          limit={9}
+        >
+          {({ elementId, hits }) => (
+            <ElementRow
+              key={elementId}
+              elementId={elementId}
+              detail={hits.map((hit) => `${nameOf(hit.attacker)}: ${describeHit(hit)}`).join('\n')}
+            />
+          )}
+        </ListSection>
+      </Gradually>
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useCatalog } from '@/data/content/use-catalog';
 import { moveCreature, unrankedIds } from '@/rules/tiers';
 import { IconButton } from '@/ui/button';
@@ -25,7 +25,7 @@ type OpenSheet =
 
 export function TierEditor({ lists }: { lists: TierLists }): ReactNode {
   const { creatures, creatureById } = useCatalog();
-  const pool = unrankedIds(lists.list.rows, creatures);
+  const pool = useMemo(() => unrankedIds(lists.list.rows, creatures), [lists.list.rows, creatures]);
   const navigation = useNavigation<{ setParams: (params: { add: undefined }) => void }>();
   const { add } = useRouteParams<'add'>();
   const [opened, open] = useState<OpenSheet | null>(null);
