@@ -267,6 +267,22 @@ test('offline, a talent plan leads to a needs list, a route and ticked markers',
   await expect(button(app, new RegExp(`^Progress: ${count - 1}/`))).toBeVisible();
 });
 
+test("a chest run is set up within the route's sheet, and Escape does not end it", async ({ app }) => {
+  await reload(app, '/map');
+  await button(app, 'Plan a route').tap();
+  await expect(app.getByText(/and a route may have 1,000/)).toBeVisible();
+  await button(app, 'Markers: All types').tap();
+  await button(app, /^Chests/).tap();
+  await button(app, 'Region: All regions').tap();
+  await button(app, /^Clover Downs/).tap();
+  await button(app, 'Start route').tap();
+  await button(app, 'Done, next').tap();
+  await expect(button(app, 'Progress: 1/140 done')).toBeVisible();
+  await app.keyboard.press('Escape');
+  await reload(app);
+  await expect(app.getByText('Stop 2 of 140')).toBeVisible();
+});
+
 test('a long press opens a new pin, which stays until a tap beside it', async ({
   page,
   server,

@@ -18,18 +18,21 @@ export interface FilterProps {
   change: MapActions['change'];
 }
 
+type NextTypes = (hidden: MarkerType[]) => MarkerType[];
+
+/** For `change`. A search has hidden types of its own. */
+export function hidingTypes(next: NextTypes): (current: MapSettings) => Partial<MapSettings> {
+  return ({ search, hiddenTypes }) =>
+    search ? { search: { ...search, hiddenTypes: next(search.hiddenTypes) } } : { hiddenTypes: next(hiddenTypes) };
+}
+
 /** A toggle for each type that the layer has, with how many of its markers there are to show. `children` go first. */
 export function FilterBar({ markers, settings, change, children }: FilterProps & { children: ReactNode }): ReactNode {
   const { search, hideDone } = settings;
   const { hiddenTypes } = search ?? settings;
   const types = MARKER_TYPES.filter((type) => markers.byType.has(type));
   const allShown = !types.some((type) => hiddenTypes.includes(type));
-  const hide = (next: (hidden: MarkerType[]) => MarkerType[]): void =>
-    change((current) =>
-      current.search
-        ? { search: { ...current.search, hiddenTypes: next(current.search.hiddenTypes) } }
-        : { hiddenTypes: next(current.hiddenTypes) },
-    );
+  const hide = (next: NextTypes): void => change(hidingTypes(next));
   return (
     <View style={styles.bar}>
       <ChipStrip label="Marker types">

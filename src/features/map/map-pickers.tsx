@@ -1,21 +1,39 @@
 import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
 import { targetPlacesQuery } from '@/data/content/map';
 import { useContent, useDocument } from '@/data/content/use-content';
 import type { LayerMarkers } from '@/data/personal/use-filtered-markers';
 import { countOnLayer } from '@/rules/map-places';
 import type { Positions } from '@/rules/marker-index';
 import { type MapLayer, tilePath } from '@/schema/map';
+import { cellSide } from '@/schema/map-index';
 import type { MapTarget } from '@/schema/personal/map';
 import { Badge } from '@/ui/badge';
 import { formatCount, formatNumber } from '@/ui/format';
 import { PackImage } from '@/ui/pack-image';
 import { Picker } from '@/ui/picker';
+import { radius } from '@/ui/theme';
 import { formatPoint } from './marker-text';
 import { MarkerIcon } from './pictures';
 
 interface PickProps<Choice> {
   onPick: (choice: Choice) => void;
   onClose: () => void;
+}
+
+const THUMBNAIL_SIDE = 56;
+
+/** The middle of the overview tile, without the padding that the tile has around a smaller image. */
+function Thumbnail({ layer }: { layer: MapLayer }): ReactNode {
+  const scale = THUMBNAIL_SIDE / Math.min(layer.width, layer.height);
+  const offset = (pixels: number): number => (THUMBNAIL_SIDE - pixels * scale) / 2;
+  return (
+    <View style={{ width: THUMBNAIL_SIDE, height: THUMBNAIL_SIDE, borderRadius: radius.md, overflow: 'hidden' }}>
+      <View style={{ position: 'absolute', left: offset(layer.width), top: offset(layer.height) }}>
+        <PackImage path={tilePath(layer, 0, 0, 0)} size={cellSide(layer.maxZoom, 0) * scale} />
+      </View>
+    </View>
+  );
 }
 
 /** During a search, it says how many of the sought markers each layer has. */
@@ -39,7 +57,7 @@ export function LayerPicker({
           : formatCount(layer.markerCount, 'marker');
         return {
           subtitle: layer.description === null ? count : `${count} · ${layer.description}`,
-          leading: <PackImage path={tilePath(layer, 0, 0, 0)} size={56} />,
+          leading: <Thumbnail layer={layer} />,
         };
       }}
     />

@@ -27,8 +27,13 @@ export function MapSheet({ sheet, setSheet, scene, settings, actions }: MapSheet
   const { markers, pins, selection } = scene;
   const { index } = markers;
   const { layer } = index;
+  const filter = { markers, settings, change: actions.change };
   const middle = useViewMiddle(layer);
   const close = (): void => setSheet(null);
+  const showLayer = (layerId: string): void => {
+    actions.select(null);
+    actions.change({ layerId, regionId: layerId === layer.id ? settings.regionId : null });
+  };
   // Most sheets begin with a pass over the layer, which must not hold up the press that opened them.
   if (!useDeferredValue(true, false)) return null;
 
@@ -38,25 +43,14 @@ export function MapSheet({ sheet, setSheet, scene, settings, actions }: MapSheet
         <LayerPicker
           current={layer}
           target={settings.search?.target ?? null}
-          onPick={({ id }) => {
-            actions.select(null);
-            actions.change({ layerId: id, regionId: id === layer.id ? settings.regionId : null });
-          }}
+          onPick={({ id }) => showLayer(id)}
           onClose={close}
         />
       );
     case 'find':
       return <FindSheet index={index} onPick={(target) => void actions.find(target, layer.id)} onClose={close} />;
     case 'progress':
-      return (
-        <ProgressSheet
-          markers={markers}
-          settings={settings}
-          change={actions.change}
-          onFrame={(box) => actions.steer(layer.id, { box })}
-          onClose={close}
-        />
-      );
+      return <ProgressSheet {...filter} onFrame={(box) => actions.steer(layer.id, { box })} onClose={close} />;
     case 'stack':
       return (
         <StackPicker
@@ -85,7 +79,8 @@ export function MapSheet({ sheet, setSheet, scene, settings, actions }: MapSheet
           : { ...index.pointAt(openAt), name: index.factAt('name', openAt) };
       return (
         <RouteSheet
-          markers={markers}
+          key={layer.id}
+          filter={filter}
           pins={pins}
           goal={sheet.goal}
           here={sheet.spot ? { ...sheet.spot, name: 'The spot you chose' } : here}
@@ -93,6 +88,10 @@ export function MapSheet({ sheet, setSheet, scene, settings, actions }: MapSheet
             actions.select(null);
             actions.change({ asList: false });
             setSheet({ kind: 'routeStart', goal });
+          }}
+          onChooseLayer={(layerId) => {
+            setSheet({ kind: 'route', goal: 'needs' });
+            showLayer(layerId);
           }}
           onStarted={(stops) => {
             actions.select(null);

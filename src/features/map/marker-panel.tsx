@@ -76,6 +76,9 @@ export function MarkerPanel({ marker, done, onFindAll, onClose }: MarkerPanelPro
   const subtitle = describeMarker(marker, useCatalog().regionById);
   const tick = useTick();
   const respawn = useRespawnText(marker, done);
+  // A chest is opened for its drops, and a creature for the way to beat or catch it.
+  const isCreature = marker.type === 'alpha' || marker.type === 'spawn';
+  const links = <Links marker={marker} onFindAll={onFindAll} />;
   return (
     <Panel title={marker.name} subtitle={subtitle} look={marker.type} onClose={onClose}>
       <Row wrap spread>
@@ -94,11 +97,12 @@ export function MarkerPanel({ marker, done, onFindAll, onClose }: MarkerPanelPro
           onPress={() => tick(marker, !done)}
         />
       </Row>
+      {isCreature && links}
       {marker.dropTableId !== null && <DropTable tableId={marker.dropTableId} />}
       {marker.dropTableId === null && marker.type === 'chest' && (
         <Text tone="muted">This game data does not say what is in this chest.</Text>
       )}
-      <Links marker={marker} onFindAll={onFindAll} />
+      {!isCreature && links}
     </Panel>
   );
 }

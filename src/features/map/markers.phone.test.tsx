@@ -1,6 +1,7 @@
 import { mapPack } from '@test/map-pack';
 import { buildPack, renderApp, restartApp } from '@test/render-app';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -62,6 +63,36 @@ test('a route starts from a spot that is tapped', async () => {
   await press('Start route');
   expect(await screen.findByText(/^Walk a distance of (901|1,000) to/)).toBeOnTheScreen();
 });
+
+test('needs that another map supplies are planned there, clear of an earlier search', async () => {
+  await renderApp('/map?creature=cindle', { pack });
+  await press('Map: Cave');
+  await press(/^Isle/);
+  await button('Map: Isle');
+  await restartApp('/needs?add=materials:ore');
+  await fireEvent.press(await screen.findByRole('link', { name: 'Plan a route' }));
+  await screen.findByText('1 × Ore. It drops in Cave.');
+  await press('Plan in Cave');
+  await press('Start route');
+  expect(await screen.findByText('Stop 1 of 1')).toBeOnTheScreen();
+  expect(await button('Progress: 0/3 done')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  test("the system's Back closes a marker, and leaves a route running", async () => {
+    const goBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await renderApp('/map?marker=oak', { pack });
+    await button('Mark done');
+    await goBack();
+    await button('Add pin');
+    await press('Plan a route');
+    await press('Start route');
+    await screen.findByText('Stop 1 of 3');
+    await goBack();
+    await restartApp('/map');
+    expect(await screen.findByText('Stop 1 of 3')).toBeOnTheScreen();
+  });
+}
 
 test('a flick carries the map on after the finger has left', async () => {
   await renderApp('/map', { pack });

@@ -4,7 +4,7 @@ export const holdAttention: typeof contract.holdAttention = (panel, close) => {
   const element = panel as unknown as HTMLElement;
   const opener = document.activeElement as HTMLElement | null;
   const onKey = (event: KeyboardEvent): void => {
-    if (event.key === 'Escape') close();
+    if (event.key === 'Escape') close?.();
   };
   element.addEventListener('keydown', onKey);
   element.focus({ preventScroll: true });

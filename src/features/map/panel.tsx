@@ -36,17 +36,19 @@ interface PanelProps {
   look: MarkerLook;
   /** For a panel whose closing means more than that. A swipe then does not close it. */
   closeLabel?: string;
+  /** Closing it throws something away, so Back and Escape leave it open. */
+  lasting?: boolean;
   onClose: () => void;
   children?: ReactNode;
 }
 
 /** The bottom sheet, or a card at the side of a wide window. The map stays live, so the next marker is one tap away. */
-export function Panel({ title, subtitle, look, closeLabel, onClose, children }: PanelProps): ReactNode {
+export function Panel({ title, subtitle, look, closeLabel, lasting, onClose, children }: PanelProps): ReactNode {
   const wide = useWideWindow();
   const panel = useRef<ViewInstance>(null);
   const latest = useLatest(onClose);
   const close = useCallback(() => latest.current(), [latest]);
-  useFocusEffect(useCallback(() => holdAttention(panel.current, close), [close]));
+  useFocusEffect(useCallback(() => holdAttention(panel.current, lasting ? null : close), [lasting, close]));
   const [pulled, handle] = useSwipeDown(close);
   const swipes = !wide && closeLabel === undefined;
   // A header in large text can fill the panel, and must then scroll away.

@@ -114,6 +114,7 @@ export function RoutePanel({ index, route: { saved, stops, current, previous }, 
       subtitle={finished ? formatCount(stops.length, 'stop') : `Stop ${current + 1} of ${stops.length}`}
       look={marker?.type ?? 'pin'}
       closeLabel="End route"
+      lasting
       onClose={end}
     >
       {stop && <Text>{describeLeg(index, stop.leg)}</Text>}

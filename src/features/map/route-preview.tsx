@@ -1,4 +1,6 @@
+import { uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
+import Layers from 'lucide-react-native/icons/layers';
 import { type ReactNode, useCallback } from 'react';
 import { itemYieldsQuery } from '@/data/content/item-yields';
 import { useContent, useDocument } from '@/data/content/use-content';
@@ -14,6 +16,7 @@ import {
 } from '@/rules/route-plan';
 import type { Work } from '@/rules/work';
 import type { EntryKey } from '@/schema/entry-key';
+import type { MapLayer } from '@/schema/map';
 import type { Point } from '@/schema/map-index';
 import { Notice } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -82,39 +85,50 @@ export function FilterPreview(props: PreviewProps): ReactNode {
   if (remaining.length === 0) return <Notice label="The current filter has no marker that is not done." />;
   if (remaining.length <= MAX_ROUTE_STOPS) return <Planned {...props} plan={plan} />;
   const counts = `${formatNumber(remaining.length)} markers, and a route may have ${formatNumber(MAX_ROUTE_STOPS)}`;
-  return (
-    <Notice
-      kind="accent"
-      label={`The current filter has ${counts}. Hide some types, or choose a region under Progress.`}
-    />
-  );
+  return <Notice kind="accent" label={`That is ${counts}. Choose fewer above.`} />;
 }
 
-function Shortfall({ plan, yields, layerId }: { plan: RoutePlan; yields: Yields; layerId: string }): ReactNode {
+interface NeedsProps extends PreviewProps {
+  needs: Needs;
+  onChooseLayer: (layerId: string) => void;
+}
+
+interface ShortfallProps extends Pick<NeedsProps, 'onChooseLayer'> {
+  plan: RoutePlan;
+  yields: Yields;
+  layerId: string;
+}
+
+function Shortfall({ plan, yields, layerId, onChooseLayer }: ShortfallProps): ReactNode {
   const layers = useDocument('maps') ?? [];
+  const shortfall = plan.shortfall as Needs;
+  const layersWith = (key: EntryKey): MapLayer[] => layers.filter(({ id }) => yields.layerIds.get(key)?.has(id));
+  const elsewhere = uniq([...shortfall.keys()].flatMap(layersWith)).filter(({ id }) => id !== layerId);
   const reasonFor = (key: EntryKey): string => {
-    const having = layers.filter(({ id }) => yields.layerIds.get(key)?.has(id));
+    const having = layersWith(key);
     const others = having.flatMap(({ id, name }) => (id === layerId ? [] : name));
     if (having.length === 0) return 'No marker drops it.';
     if (others.length === having.length) return `It drops in ${others.join(' and ')}.`;
     const tooFew = `Too few markers are left here, or it takes over ${MAX_NEEDS_STOPS} stops.`;
     return others.length === 0 ? tooFew : `${tooFew} It also drops in ${others.join(' and ')}.`;
   };
-  if (plan.shortfall.size === 0)
-    return <Notice kind="good" label="These stops are expected to cover all your needs." />;
+  if (shortfall.size === 0) return <Notice kind="good" label="These stops are expected to cover all your needs." />;
   return (
     <Column gap="xs" testID="shortfall">
       <Heading level={3}>Not on this route</Heading>
-      {Array.from(plan.shortfall as Needs, ([key, missing]) => (
+      {Array.from(shortfall, ([key, missing]) => (
         <Text
           key={key}
         >{`${formatNumber(Math.ceil(missing))} × ${yields.items.get(key)?.name ?? REMOVED_IN_UPDATE}. ${reasonFor(key)}`}</Text>
+      ))}
+      {elsewhere.map(({ id, name }) => (
+        <Button key={id} label={`Plan in ${name}`} icon={Layers} onPress={() => onChooseLayer(id)} />
       ))}
     </Column>
   );
 }
 
-function CoveringRoute({ needs, yields, ...props }: PreviewProps & { needs: Needs; yields: Yields }): ReactNode {
+function CoveringRoute({ needs, yields, onChooseLayer, ...props }: NeedsProps & { yields: Yields }): ReactNode {
   const { markers, start, travel } = props;
   const { index, done } = markers;
   const plan = useCallback(
@@ -123,12 +137,12 @@ function CoveringRoute({ needs, yields, ...props }: PreviewProps & { needs: Need
   );
   return (
     <Planned {...props} plan={plan}>
-      {(result) => <Shortfall plan={result} yields={yields} layerId={index.layer.id} />}
+      {(result) => <Shortfall plan={result} yields={yields} layerId={index.layer.id} onChooseLayer={onChooseLayer} />}
     </Planned>
   );
 }
 
-export function NeedsPreview({ needs, ...props }: PreviewProps & { needs: Needs }): ReactNode {
+export function NeedsPreview({ needs, ...props }: NeedsProps): ReactNode {
   const yields = useContent(itemYieldsQuery, [[...needs.keys()]]);
   if (needs.size === 0)
     return <Notice label="Nothing is left to gather. Add an item or a talent plan under Tools → Needs." />;
