@@ -53,7 +53,7 @@ test('a new version leaves open tabs working, and takes over when one tab launch
   await waitForApp(secondTab);
   await runsNextVersion(secondTab).toHaveCount(0);
 
-  // The first tab has not loaded this screen's script yet, and the server no longer has it.
+  // The server no longer has the first tab's script.
   await app.getByRole('navigation').getByRole('link', { name: 'Tools' }).click();
   await expect(app.getByRole('heading', { name: 'Tools' })).toBeVisible();
   await runsNextVersion(app).toHaveCount(0);

@@ -98,7 +98,8 @@ const styles = StyleSheet.create(({ colors }, runtime) => ({
   titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   title: { flexShrink: 1 },
   body: { flex: 1 },
-  page: { gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
+  // The last control can be scrolled clear of a toast.
+  page: { gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: 80 },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   footerContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
   text: { width: '100%', maxWidth: contentWidth.text, alignSelf: 'center' },

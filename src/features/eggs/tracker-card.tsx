@@ -26,10 +26,10 @@ interface TrackerCardProps {
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
-/** "6 Jan, 09:05". The first use of `Intl` for a date would hold the screen up for longer than a frame. */
+/** "Jan 6, 09:05". The first use of `Intl` for a date would hold the screen up for longer than a frame. */
 function formatStart(instant: number): string {
   const date = new Date(instant);
-  return `${date.getDate()} ${MONTHS[date.getMonth()]}, ${date.toTimeString().slice(0, 5)}`;
+  return `${MONTHS[date.getMonth()]} ${date.getDate()}, ${date.toTimeString().slice(0, 5)}`;
 }
 
 function Pats({ tracker, actions, name }: TrackerCardProps & { name: string }): ReactNode {

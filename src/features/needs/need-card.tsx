@@ -30,7 +30,7 @@ function describeSources({ drops, asItem }: ItemSources): string {
   };
   const places = sumBy(drops, (drop) => drop.markerCount);
   const ways = [
-    drops[0] && `${formatCount(places, 'place')}, best ${drops[0].name}`,
+    drops[0] && `${formatCount(places, 'place')}, best from ${drops[0].name}`,
     first('sells', 'Sold by'),
     first('gives', 'From'),
   ];
