@@ -225,3 +225,17 @@ test('player case: scrolling by touch over creatures or cancelling a drag moves 
   await expect(button(app, 'Row D, 18 creatures')).toBeVisible();
   await expect(app.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a press as soon as the next creature shows moves that creature', async ({ app }) => {
+  await reload(app, '/tiers');
+  await button(app, 'Rank one by one').click();
+  await button(app, 'Move to S').evaluate((move: HTMLElement) => {
+    const title = move.closest('[aria-modal]')!.querySelector('h2')!;
+    new MutationObserver((_, observer) => {
+      observer.disconnect();
+      move.click();
+    }).observe(title, { subtree: true, childList: true, characterData: true });
+    move.click();
+  });
+  await expect(app.getByText('Sylvarch is next. 95 to go.')).toBeVisible();
+});
