@@ -46,22 +46,24 @@ function ToastView({ toast, floating }: { toast: Toast; floating: boolean }): Re
       <Text tone="onInverse" style={styles.message}>
         {message}
       </Text>
-      {action && (
-        <Touchable
-          style={styles.control}
-          onPress={() => {
-            dismissToast();
-            action.run();
-          }}
-        >
-          <Text variant="name" style={styles.action}>
-            {action.label}
-          </Text>
+      <View style={styles.controls}>
+        {action && (
+          <Touchable
+            style={styles.control}
+            onPress={() => {
+              dismissToast();
+              action.run();
+            }}
+          >
+            <Text variant="name" style={styles.action}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+        <Touchable aria-label="Dismiss" style={styles.control} onPress={dismissToast}>
+          <Icon glyph={X} size={18} tone="onInverse" />
         </Touchable>
-      )}
-      <Touchable aria-label="Dismiss" style={styles.control} onPress={dismissToast}>
-        <Icon glyph={X} size={18} tone="onInverse" />
-      </Touchable>
+      </View>
     </View>
   );
 }
@@ -111,6 +113,7 @@ const styles = StyleSheet.create(({ colors }) => ({
     boxShadow: FLOATING_SHADOW,
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: space.md },
+  controls: { flexDirection: 'row' },
   control: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

@@ -57,7 +57,7 @@ function NeededDrops({ tableId }: { tableId: string }): ReactNode {
 }
 
 function describeLeg(index: MarkerIndex, { via, to, walked }: Leg): string {
-  const walk = `a distance of ${formatNumber(Math.round(walked))} to\n${formatPoint(to)}`;
+  const walk = `a distance of ${formatNumber(Math.round(walked))}\nto ${formatPoint(to)}`;
   return via === null ? `Walk ${walk}` : `Fast travel to ${index.factAt('name', via)}, then walk ${walk}`;
 }
 
