@@ -5,6 +5,9 @@ import type { MapLayer, MarkerType, RespawnKind } from './map';
 import type { MarkerColumnsTable } from './map-index';
 import type { Egg, TalentTree } from './planners';
 
+/** The layout of a bundle and its database. Raise it when an older app could not read a new bundle. */
+export const BUNDLE_SCHEMA_VERSION = 1;
+
 /** Parts of a pack that are always read whole, each stored as one JSON row. All are always present. */
 export interface Documents {
   catalog: Catalog;

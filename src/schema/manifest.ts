@@ -1,8 +1,5 @@
 import * as z from 'zod/mini';
 
-/** The layout of a bundle and its database. Raise it when an older app could not read a new bundle. */
-export const BUNDLE_SCHEMA_VERSION = 1;
-
 export const MANIFEST_FILE = 'manifest.json';
 
 /** The database's path inside a bundle zip. */

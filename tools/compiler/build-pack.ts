@@ -1,7 +1,8 @@
 import { rmSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { BUNDLE_SCHEMA_VERSION, MANIFEST_FILE, type Manifest } from '@/schema/manifest';
+import { BUNDLE_SCHEMA_VERSION } from '@/schema/content-tables';
+import { MANIFEST_FILE, type Manifest } from '@/schema/manifest';
 import { stageBundle, type StageOptions } from './bundle/stage-bundle';
 import { writeZip } from './bundle/zip';
 import { checkPack, type CheckOptions, type CheckResult } from './check-pack';

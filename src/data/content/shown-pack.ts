@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 import { launchNote } from '@/platform/launch-note';
-import { BUNDLE_SCHEMA_VERSION } from '@/schema/manifest';
+import { BUNDLE_SCHEMA_VERSION } from '@/schema/content-tables';
 import { type OpenPack, openPackAtom } from './open-pack';
 
 /** As much of a pack as the Dex needs. */

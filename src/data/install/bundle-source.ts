@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { BUNDLE_SCHEMA_VERSION, manifestSchema, type Manifest } from '@/schema/manifest';
+import { BUNDLE_SCHEMA_VERSION } from '@/schema/content-tables';
+import { manifestSchema, type Manifest } from '@/schema/manifest';
 import { installError } from './install-error';
 
 /** The file that a download goes to. It may hold the first part already. */

@@ -3,7 +3,7 @@ import { getDefaultStore } from 'jotai';
 import { openPackAtom, type OpenPack } from '@/data/content/open-pack';
 import { withInstallLock } from '@/platform/lock';
 import { listenToOtherTabs, tellOtherTabs } from '@/platform/other-tabs';
-import { BUNDLE_SCHEMA_VERSION } from '@/schema/manifest';
+import { BUNDLE_SCHEMA_VERSION } from '@/schema/content-tables';
 import { findCurrentInstall, removeStrays, writeReceipt } from './install-folders';
 import { openContent } from './open-content';
 

@@ -3,8 +3,7 @@ import * as z from 'zod/mini';
 import { readDocument } from '@/data/content/documents';
 import type { ContentDatabase, OpenPack } from '@/data/content/open-pack';
 import { openContentDatabase } from '@/platform/sqlite';
-import { CONTENT_TABLES } from '@/schema/content-tables';
-import { BUNDLE_SCHEMA_VERSION } from '@/schema/manifest';
+import { BUNDLE_SCHEMA_VERSION, CONTENT_TABLES } from '@/schema/content-tables';
 import { InstallError, installError, reasonOf } from './install-error';
 
 export type Content = Pick<OpenPack, 'database' | 'catalog'>;

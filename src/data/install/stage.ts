@@ -1,7 +1,8 @@
 import type { OpenPack } from '@/data/content/open-pack';
 import { files } from '@/platform/files';
 import type { PickedFile } from '@/platform/pick-file';
-import { BUNDLE_SCHEMA_VERSION, type Manifest } from '@/schema/manifest';
+import { BUNDLE_SCHEMA_VERSION } from '@/schema/content-tables';
+import type { Manifest } from '@/schema/manifest';
 import type { BundleSource } from './bundle-source';
 import { hasFault, installError } from './install-error';
 import { FILE_TAG, stagingFolder, tagOf, zipPath } from './install-folders';

@@ -1,14 +1,18 @@
+import { once } from 'es-toolkit/function';
 import * as z from 'zod/mini';
 import { defineRecords } from './record-kind';
 
-const caught = z.object({ caughtAt: z.number() });
+// Made at its first use, so that the Dex can show before zod has loaded.
+const caught = once(() => z.object({ caughtAt: z.number() }));
 
 /** By creature id. */
 export const caughtCreatureRecords = defineRecords({
   name: 'caughtCreature',
   label: 'caught creatures',
   scope: 'pack',
-  schema: caught,
+  get schema() {
+    return caught();
+  },
 });
 
 /** By form id. */
@@ -16,5 +20,7 @@ export const caughtFormRecords = defineRecords({
   name: 'caughtForm',
   label: 'caught forms',
   scope: 'pack',
-  schema: caught,
+  get schema() {
+    return caught();
+  },
 });

@@ -1,5 +1,4 @@
-import type { Documents } from '@/schema/content-tables';
-import { BUNDLE_SCHEMA_VERSION } from '@/schema/manifest';
+import { BUNDLE_SCHEMA_VERSION, type Documents } from '@/schema/content-tables';
 import type { PackContent } from '../content/compile-content';
 import { compileMarkerColumns } from '../map-index';
 import { writeSearchIndex } from '../search-index';

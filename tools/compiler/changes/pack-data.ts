@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-import { ROW_TABLES, type Documents } from '@/schema/content-tables';
-import { BUNDLE_SCHEMA_VERSION, CONTENT_DATABASE_FILE, MANIFEST_FILE, manifestSchema } from '@/schema/manifest';
+import { BUNDLE_SCHEMA_VERSION, ROW_TABLES, type Documents } from '@/schema/content-tables';
+import { CONTENT_DATABASE_FILE, MANIFEST_FILE, manifestSchema } from '@/schema/manifest';
 import type { MapLayer } from '@/schema/map';
 import { readZip, type ZipFiles } from '../bundle/read-zip';
 import { openDatabase, selectRows } from '../bundle/sqlite';
