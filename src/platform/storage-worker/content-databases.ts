@@ -11,18 +11,32 @@ declare const FileReaderSync: new () => { readAsArrayBuffer(blob: Blob): ArrayBu
 // A read is a round trip to the browser's process and costs about the same for one page as for a block of them.
 const BLOCK_BYTES = 128 << 10;
 const BLOCKS_KEPT = 16;
+const MAX_READ_BYTES = 8 * BLOCK_BYTES;
 
 /** Reads a file on demand without locking it, so that every tab can have the same database open. */
 function pagedFile(file: Blob): MountedFile {
   const reader = new FileReaderSync();
   const blocks = new Map<number, Uint8Array>();
+  let lastRead = { start: -1, length: 0 };
+
+  /** A read that carries on from the last one is twice as long, so that a large map's markers take few round trips. */
+  function readFrom(start: number): Uint8Array {
+    const carriesOn = start === lastRead.start + lastRead.length;
+    lastRead = { start, length: carriesOn ? Math.min(lastRead.length * 2, MAX_READ_BYTES) : BLOCK_BYTES };
+    const bytes = new Uint8Array(reader.readAsArrayBuffer(file.slice(start, start + lastRead.length)));
+    for (let at = BLOCK_BYTES; at < bytes.length; at += BLOCK_BYTES)
+      blocks.set(start + at, bytes.slice(at, at + BLOCK_BYTES));
+    return bytes.slice(0, BLOCK_BYTES);
+  }
 
   function blockAt(start: number): Uint8Array {
-    const block = blocks.get(start) ?? new Uint8Array(reader.readAsArrayBuffer(file.slice(start, start + BLOCK_BYTES)));
+    const block = blocks.get(start) ?? readFrom(start);
     blocks.delete(start);
     blocks.set(start, block);
-    const [leastRecent = start] = blocks.keys();
-    if (blocks.size > BLOCKS_KEPT) blocks.delete(leastRecent);
+    for (const leastRecent of blocks.keys()) {
+      if (blocks.size <= BLOCKS_KEPT) break;
+      blocks.delete(leastRecent);
+    }
     return block;
   }
 
