@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { ARENA_PACK } from '@test/battle-packs';
 import { ROOT } from './support/commands';
 import { test as proxiedTest } from './support/install';
+import { settled } from './support/settled';
 import { expect, reload, SAMPLE_PACK, test } from './support/test';
 
 interface Ids {
@@ -44,17 +45,6 @@ const PACKS = [
 ];
 
 const tab = (page: Page, name: string) => page.getByRole('navigation').getByRole('link', { name });
-
-/** Screens fill in as the pack is read, so this waits until a few frames in a row have changed nothing. */
-function settled(page: Page): Promise<void> {
-  return page.evaluate(async () => {
-    let quietFrames = 0;
-    const observer = new MutationObserver(() => (quietFrames = 0));
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    while (quietFrames++ < 10) await new Promise(requestAnimationFrame);
-    observer.disconnect();
-  });
-}
 
 /** Loads each route afresh and looks at it. Any console error or warning on the way fails the test. */
 async function tour(page: Page, ids: Ids, look?: (route: string) => Promise<void>): Promise<void> {
