@@ -2,7 +2,7 @@ import { once } from 'es-toolkit/function';
 import * as z from 'zod/mini';
 import { defineRecords } from './record-kind';
 
-// Made at its first use, so that the Dex can show before zod has loaded.
+// Made at its first use, so that the Dex can render before zod has loaded.
 const caught = once(() => z.object({ caughtAt: z.number() }));
 
 /** By creature id. */
