@@ -1,9 +1,10 @@
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { type GestureResponderEvent, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { claimLinkPress } from '@/platform/link-press';
 import { withPressFeedback } from '@/platform/press-feedback';
 import { pushOnce } from './navigation-turns';
+import { useLatest } from './use-latest';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** Makes it a link: a real one on the web. `onPress` still runs first. */
@@ -22,8 +23,7 @@ export function Touchable({ href, follow, onPress, style, disabled, ...props }: 
     if (href !== undefined && claimLinkPress(event)) (follow ?? pushOnce)(href);
   };
   // On the web, `Pressable` takes up a new handler only after the paint. A press just then would act on the last screen.
-  const latestPress = useRef(press);
-  useLayoutEffect(() => void (latestPress.current = press));
+  const latestPress = useLatest(press);
   return (
     <Pressable
       role={href === undefined ? 'button' : 'link'}
