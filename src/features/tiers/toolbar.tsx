@@ -29,7 +29,7 @@ interface ToolbarProps {
   onOpenLists: () => void;
 }
 
-export function Toolbar({ lists: { list, editWithUndo }, unrankedCount, onOpenLists }: ToolbarProps): ReactNode {
+export function Toolbar({ lists: { list, read, editWithUndo }, unrankedCount, onOpenLists }: ToolbarProps): ReactNode {
   const { creatures, pack } = useCatalog();
   const { tiers } = pack.rules;
   const share = useShareLink('tiers');
@@ -78,7 +78,7 @@ export function Toolbar({ lists: { list, editWithUndo }, unrankedCount, onOpenLi
             {progress}
           </Text>
         </Touchable>
-        <Button label="Share link" kind="primary" icon={Share2} onPress={() => void share(list)} />
+        <Button label="Share link" kind="primary" icon={Share2} onPress={() => void share(read())} />
       </Row>
       <ChipStrip label="List actions">
         <Chip label="Fill from base stats" icon={WandSparkles} onPress={() => void fill()} />
@@ -87,7 +87,7 @@ export function Toolbar({ lists: { list, editWithUndo }, unrankedCount, onOpenLi
           label="Image"
           icon={ImageDown}
           disabled={image.capture !== null}
-          onPress={() => image.save(list)}
+          onPress={() => image.save(read())}
         />
         <Chip label="Reset" icon={RotateCcw} onPress={() => void reset()} />
       </ChipStrip>

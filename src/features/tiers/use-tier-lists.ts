@@ -19,6 +19,8 @@ export interface TierLists {
   /** Null while no list is saved: `list` is then an empty one, which its first edit saves. */
   openId: string | null;
   list: SharedTierList;
+  /** The open list with every edit, also one that is still being rendered. */
+  read: () => SharedTierList;
   open: (id: string) => void;
   /** Saves a list and opens it. A name that is taken gets a number. */
   create: (list: SharedTierList) => Promise<boolean>;
@@ -73,9 +75,10 @@ export function useTierLists(): TierLists {
     open(id);
     return writer.put(id, { name: freeName(name, saved), rows, createdAt: Date.now() });
   };
+  const existingId = (): string | undefined => stored?.id ?? [...writer.read().keys()][0];
   /** The open list's id. An empty list is saved by its first edit. */
   const savedId = (): string => {
-    const [existing] = stored ? [stored.id] : writer.read().keys();
+    const existing = existingId();
     if (existing !== undefined) return existing;
     const id = newRecordId();
     startTransition(() => void add(id, list));
@@ -86,19 +89,23 @@ export function useTierLists(): TierLists {
       () =>
         void writer.update(id, (current) => current && { ...current, rows: next(healed(current.rows, references)) }),
     );
+  const rowsNow = (id: string): TierRow[] => healed(writer.read().get(id)?.rows ?? [], references);
   return {
     saved,
     openId: stored?.id ?? null,
     list,
+    read: () => {
+      const id = existingId();
+      return id === undefined ? list : { ...list, rows: rowsNow(id) };
+    },
     open: (id) => startTransition(() => open(id)),
     create: (shared) => add(newRecordId(), shared),
     editRows: (next) => editRowsOf(savedId(), next),
     editWithUndo: (message, next, undo) => {
       const id = savedId();
-      const rowsNow = (): TierRow[] => healed(writer.read().get(id)?.rows ?? [], references);
-      const before = rowsNow();
+      const before = rowsNow(id);
       editRowsOf(id, next);
-      const change = { before, after: rowsNow() };
+      const change = { before, after: rowsNow(id) };
       offerUndo(message, () => editRowsOf(id, (now) => undo(now, change)));
     },
     rename: (name) => void writer.update(savedId(), (current) => current && { ...current, name }),
