@@ -103,7 +103,12 @@ export function PlanEditor({ trees }: { trees: TalentTree[] }): ReactNode {
   const headerActions = (
     <>
       <OpenLinkButton />
-      <IconButton label="Share link" icon={Share2} disabled={!plan} onPress={() => plan && void share(plan)} />
+      <IconButton
+        label="Share link"
+        icon={Share2}
+        disabled={!plan}
+        onPress={() => plan && void share(book.read(plan))}
+      />
     </>
   );
   return (

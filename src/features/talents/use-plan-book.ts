@@ -17,6 +17,8 @@ export interface PlanBook {
   tree: TalentTree | undefined;
   /** Undefined until the first edit in a tree that has no plan. */
   plan: SavedPlan | undefined;
+  /** A plan with every edit, also one that is still being rendered. */
+  read: (plan: SavedPlan) => TalentPlan;
   /** A name that no plan has. */
   freshName: string;
   open: (treeId: string, planId?: string) => void;
@@ -87,6 +89,7 @@ export function usePlanBook(trees: readonly TalentTree[]): PlanBook {
     plans,
     tree: treeById(treeId),
     plan,
+    read: (shown) => healPlan(trees, writer.read().get(shown.id) ?? shown),
     freshName,
     open: (id, openedId) => startTransition(() => setLast({ treeId: id, planId: openedId ?? null })),
     edit,
